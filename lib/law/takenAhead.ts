@@ -1,0 +1,54 @@
+import { createNotice, createStep, type Derivation } from './derivation';
+import { roundToHundredths } from './rounding';
+import { convertToWeek } from './weekConversion';
+import type { WeightedLeave } from './weightedLeave';
+
+/** The value, in the new working week, of `days` taken beyond the share earned before a change. */
+export function convertDaysTakenAhead(
+  days: number,
+  oldDaysPerWeek: number,
+  newDaysPerWeek: number,
+): Derivation {
+  const result = convertToWeek(days, oldDaysPerWeek, newDaysPerWeek);
+  return {
+    value: result,
+    steps: [
+      createStep('takenAheadConverted', 'bag406_17', {
+        days,
+        oldDaysPerWeek,
+        newDaysPerWeek,
+        result,
+      }),
+    ],
+    notices: [createNotice('takenAheadUnsettled', 'bag406_17')],
+  };
+}
+
+/**
+ * Adjusts `claim.value` so that subtracting used days at face value gives the converted balance.
+ * `usedDays[index]` is what `claim.periods[index]` drew from this claim.
+ */
+export function revalueDaysTakenAhead<Claim extends WeightedLeave>(
+  claim: Claim,
+  usedDays: readonly number[],
+): Claim {
+  const steps = [...claim.steps];
+  let { value, notices } = claim;
+  let balance = 0;
+
+  claim.periods.slice(0, -1).forEach((period, index) => {
+    const newDaysPerWeek = claim.periods[index + 1].daysPerWeek;
+    balance += claim.value * period.weight - usedDays[index];
+    if (roundToHundredths(balance) >= 0 || newDaysPerWeek === period.daysPerWeek) return;
+
+    const ahead = -balance;
+    const converted = convertDaysTakenAhead(ahead, period.daysPerWeek, newDaysPerWeek);
+    const result = value + ahead - converted.value;
+    const values = { days: value, ahead, converted: converted.value, result };
+    steps.push(...converted.steps, createStep('takenAheadRevalued', 'bag406_17', values));
+    notices = [...claim.notices, ...converted.notices];
+    value = result;
+    balance = -converted.value;
+  });
+  return { ...claim, value: roundToHundredths(value), steps, notices };
+}

@@ -1,0 +1,93 @@
+import { calculateAnnualLeave, type LeaveTerms } from './annualLeave';
+import { createStep, type LeaveClaim } from './derivation';
+import { countWeightedMonths } from './periods';
+import type { DateRange } from '../calendar/dateRange';
+import { addDays, type IsoDate } from '../calendar/dates';
+
+export interface TermsChange {
+  from: IsoDate;
+  daysPerWeek: number;
+  contractDays: number | null;
+}
+
+export interface LeavePeriod extends DateRange {
+  daysPerWeek: number;
+  /** The fraction of the claim that is earned in this period, from 0 to 1. */
+  weight: number;
+}
+
+export interface WeightedLeave extends LeaveClaim {
+  periods: LeavePeriod[];
+}
+
+function splitIntoPeriods(
+  terms: LeaveTerms,
+  changes: readonly TermsChange[],
+  range: DateRange,
+): (LeaveTerms & DateRange)[] {
+  const periods = [{ ...terms, ...range }];
+  for (const change of changes) {
+    const previous = periods[periods.length - 1];
+    if (
+      change.daysPerWeek === previous.daysPerWeek &&
+      change.contractDays === previous.contractDays
+    )
+      continue;
+    previous.to = addDays(change.from, -1);
+    periods.push({ ...terms, ...change, to: range.to });
+  }
+  return periods;
+}
+
+/**
+ * BAG 9 AZR 406/17: annual leave is the sum of its periods, weighted by months.
+ * `changes` is sorted, and each `from` lies in `range` after its first day.
+ */
+export function calculateWeightedLeave(
+  terms: LeaveTerms,
+  changes: readonly TermsChange[],
+  range: DateRange,
+): WeightedLeave {
+  const periods = splitIntoPeriods(terms, changes, range);
+  if (periods.length === 1) {
+    return {
+      ...calculateAnnualLeave(terms),
+      periods: [{ ...range, daysPerWeek: terms.daysPerWeek, weight: 1 }],
+    };
+  }
+
+  const totalMonths = countWeightedMonths(range);
+  const shares = periods.map((period): LeaveClaim => {
+    const annual = calculateAnnualLeave(period);
+    const months = countWeightedMonths(period);
+    const result = (annual.value * months) / totalMonths;
+    const { from, to } = period;
+    const step = createStep('periodShare', 'bag406_17', {
+      from,
+      to,
+      days: annual.value,
+      months,
+      totalMonths,
+      result,
+    });
+    const statutory = (annual.statutory * months) / totalMonths;
+    return { value: result, statutory, steps: [...annual.steps, step], notices: annual.notices };
+  });
+
+  const value = shares.reduce((sum, share) => sum + share.value, 0);
+  return {
+    value,
+    statutory: shares.reduce((sum, share) => sum + share.statutory, 0),
+    steps: [
+      ...shares.flatMap((share) => share.steps),
+      createStep('periodSum', 'bag406_17', { result: value }),
+    ],
+    notices: shares.flatMap((share) => share.notices),
+    periods: periods.map(({ from, to, daysPerWeek }, index) => ({
+      from,
+      to,
+      daysPerWeek,
+      weight: shares[index].value / value,
+    })),
+  };
+}
