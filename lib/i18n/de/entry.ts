@@ -1,0 +1,45 @@
+export const entry = {
+  entry: {
+    add: 'Urlaub eintragen',
+    edit: 'Urlaub bearbeiten',
+    deleted: 'Urlaub gelöscht.',
+    pickDates: 'Tippe auf den ersten und den letzten Tag oder gib die Daten ein.',
+    workingDays_one: '{{count, number}} Arbeitstag',
+    workingDays_other: '{{count, number}} Arbeitstage',
+    status: 'Status',
+    statuses: {
+      planned: 'Geplant',
+      taken: 'Genommen',
+    },
+    note: 'Notiz',
+    noteHint: 'Optional, bis zu {{maxLength}} Zeichen.',
+    notCounted: 'Nicht mitgezählt: {{names}}.',
+    countedHalf: 'Als halber Tag gezählt: {{names}}.',
+    sickDays: 'Wegen Krankheit gutgeschrieben: {{days, days}}.',
+    outsideEmployment:
+      'Außerhalb deines Arbeitsverhältnisses und nicht angerechnet: {{days, days}}.',
+    overdraft: 'Damit überziehst du dein Konto {{year}} um {{days, days}}.',
+    amongUndated_one:
+      'Das ist der {{count, number}} Tag, den ich schon als genommen angegeben habe',
+    amongUndated_other:
+      'Das gehört zu den {{count, number}} Tagen, die ich schon als genommen angegeben habe',
+    withIllness: 'mit Krankheit',
+    notCharged: 'nicht angerechnet',
+    shareOfYear: 'Anteil {{year}}',
+    halfDays: 'Halbe Tage',
+    halfOnly: 'Nur ein halber Tag',
+    halfFirst: 'Erster Tag ist ein halber Tag',
+    halfLast: 'Letzter Tag ist ein halber Tag',
+    illness: 'Krank im Urlaub',
+    illnessHint: 'Tage mit ärztlichem Attest kosten keinen Urlaub (§ 9 BUrlG).',
+    illFrom: 'Krank von',
+    illTo: 'Krank bis',
+    anotherIllness: 'Weiteren Zeitraum angeben',
+    problems: {
+      overlap: 'Das überschneidet sich mit deinem Urlaub vom {{entry}}.',
+      noWorkingDays: 'In diesem Zeitraum liegt kein Arbeitstag.',
+      sickOutsideLeave: 'Gib nur die Krankheitstage an, die in diesem Urlaub liegen.',
+      outsideEmployment: 'Das liegt außerhalb deines Arbeitsverhältnisses.',
+    },
+  },
+};

@@ -1,0 +1,93 @@
+import { DATE_NAMES } from './dateNames';
+import { buildDate, getYear, isValidDate, type IsoDate } from '../calendar/dates';
+
+export type ParseProblem =
+  'notANumber' | 'negative' | 'tooManyDecimals' | 'notADate' | 'noSuchDate' | 'ambiguousDate';
+
+/** A null value means that the text is empty. */
+export type Parsed<Value> = { value: Value | null } | { problem: ParseProblem };
+
+const MINUS_SIGN = /^[-−–]/;
+const LAST_TWO_DIGIT_YEAR_IN_2000S = 30;
+
+// The whole euros are ungrouped, or grouped by a separator that differs from the decimal one.
+const MONEY_PATTERNS = [
+  /^(\d*)(?:[.,](\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/,
+];
+
+/** The amount in cents. A separator before exactly three digits groups thousands. */
+export function parseMoney(text: string): Parsed<number> {
+  if (text.trim() === '') return { value: null };
+  const amount = text.replace(/\s|['’]|€|euro?/gi, '').replace(/[.,][-–—]+$/, '');
+  if (!/\d/.test(amount)) return { problem: 'notANumber' };
+  if (MINUS_SIGN.test(amount)) return { problem: 'negative' };
+
+  const match = MONEY_PATTERNS.map((pattern) => pattern.exec(amount)).find(Boolean);
+  if (!match) return { problem: /^\d*[.,]\d{3,}$/.test(amount) ? 'tooManyDecimals' : 'notANumber' };
+  const [, euros, cents = ''] = match;
+  return { value: Number(euros.replace(/\D/g, '')) * 100 + Number(cents.padEnd(2, '0')) };
+}
+
+/** A non-negative day count. Comma and point are both decimal separators. */
+export function parseDays(text: string): Parsed<number> {
+  if (text.trim() === '') return { value: null };
+  const number = text
+    .replace(/\s/g, '')
+    .replace(/(tage?|days?)$/i, '')
+    .replace(/½$/, '.5');
+  if (MINUS_SIGN.test(number)) return { problem: 'negative' };
+  if (!/^(\d+([.,]\d*)?|[.,]\d+)$/.test(number)) return { problem: 'notANumber' };
+  return { value: Number(number.replace(',', '.')) };
+}
+
+/** The 1-based month that `name` abbreviates in German or English, or 0. */
+function findMonth(name: string): number {
+  const prefix = name.replace(/^(maerz|marz|mrz)$/, 'märz');
+  const months = [...DATE_NAMES.de.months, ...DATE_NAMES.en.months];
+  return (months.findIndex((month) => month.toLowerCase().startsWith(prefix)) % 12) + 1;
+}
+
+function expandYear(digits: string | undefined, today: IsoDate): number {
+  if (!digits) return getYear(today);
+  const year = Number(digits);
+  if (digits.length === 4) return year;
+  return year + (year <= LAST_TWO_DIGIT_YEAR_IN_2000S ? 2000 : 1900);
+}
+
+/** Returns [day, month, year]; the month is digits or a name, and the year may be missing. */
+function splitDate(text: string): (string | undefined)[] | undefined {
+  const yearFirst = /^(\d{4})[-./](\d{1,2})[-./](\d{1,2})$/.exec(text);
+  if (yearFirst) return yearFirst.slice(1).reverse();
+
+  const monthNameFirst = /^([a-zä]{3,})[. ]?(\d{1,2})(?:[, ](\d{4}))?$/.exec(text);
+  if (monthNameFirst) return [monthNameFirst[2], monthNameFirst[1], monthNameFirst[3]];
+
+  const dayFirst =
+    /^(\d{1,2})[-.,/ ](\d{1,2})(?:[-.,/ ](\d{2}|\d{4})?)?$/.exec(text) ??
+    /^(\d{1,2})[-. ]?([a-zä]{3,})[-., ]?(\d{2}|\d{4})?$/.exec(text) ??
+    /^(\d{2})(\d{2})(\d{2}|\d{4})$/.exec(text);
+  return dayFirst?.slice(1);
+}
+
+/** A day-first date. Without a year it lies in the year of `today`. */
+export function parseDate(text: string, today: IsoDate): Parsed<IsoDate> {
+  const normalized = text
+    .trim()
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([-.,/]) ?/g, '$1')
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1');
+  if (normalized === '') return { value: null };
+
+  const [dayText, monthText, yearText] = splitDate(normalized) ?? [];
+  if (!dayText || !monthText) return { problem: 'notADate' };
+  const day = Number(dayText);
+  const month = /\d/.test(monthText) ? Number(monthText) : findMonth(monthText);
+  const date = buildDate(expandYear(yearText, today), month, day);
+  if (!isValidDate(date)) return { problem: 'noSuchDate' };
+  if (normalized.startsWith(`${dayText}/`) && day <= 12 && day !== month)
+    return { problem: 'ambiguousDate' };
+  return { value: date };
+}
