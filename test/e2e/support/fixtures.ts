@@ -1,0 +1,25 @@
+import { test as base, expect } from '@playwright/test';
+
+import { AppDriver } from './AppDriver';
+
+import { startStaticServer } from '@/dev/scripts/staticServer';
+
+export const test = base.extend({
+  devUrl: [
+    async ({}, provide) => {
+      const { url, stopServer } = await startStaticServer('build/dev');
+      await provide(url);
+      stopServer();
+    },
+    { scope: 'worker' },
+  ],
+
+  app: async ({ page, devUrl, locale }, provide) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    await provide(new AppDriver(page, devUrl, locale));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };
