@@ -1,11 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Hero } from '@/components/ui/Hero';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { LedgerYear } from '@/lib/account/ledgerYear';
-import { SPACE } from '@/lib/theme/tokens';
 import { useLocale } from '@/providers/LanguageProvider';
 
 import { BalanceMeter } from './BalanceMeter';
@@ -15,19 +12,21 @@ interface Props extends PropsWithChildren {
   actions?: ReactNode;
 }
 
-const TERMS = [
-  { name: 'entitlement', sign: '', isOptional: false },
-  { name: 'carriedOver', sign: '+ ', isOptional: false },
-  { name: 'adjustment', sign: '+ ', isOptional: true },
-  { name: 'taken', sign: '− ', isOptional: false },
-  { name: 'planned', sign: '− ', isOptional: false },
-  { name: 'lapsed', sign: '− ', isOptional: true },
-] as const;
-
 /** The days left, the meter and the sum that yields them. */
 export function BalanceHero({ ledgerYear, actions, children }: Props): ReactNode {
   const { t, formatNumber } = useLocale();
-  const { year, remaining } = ledgerYear;
+  const { year, entitlement, carriedOver, adjustment, taken, planned, lapsed, remaining } =
+    ledgerYear;
+  const credits = [
+    t('account.sum.credits', { entitlement, carriedOver }),
+    adjustment !== 0 &&
+      t('account.sum.adjustment', { sign: adjustment < 0 ? '−' : '+', days: Math.abs(adjustment) }),
+  ];
+  const debits = [
+    t('account.sum.debits', { taken, planned }),
+    lapsed > 0 && t('account.sum.lapsed', { days: lapsed }),
+  ];
+
   return (
     <Hero
       label={t('account.title', { year })}
@@ -36,19 +35,10 @@ export function BalanceHero({ ledgerYear, actions, children }: Props): ReactNode
       actions={actions}
     >
       <BalanceMeter ledgerYear={ledgerYear} />
-      <Row gap="none" wraps accessible>
-        {TERMS.filter(({ name, isOptional }) => !isOptional || ledgerYear[name] !== 0).map(
-          ({ name, sign }) => (
-            <Text key={name} variant="small" color="onHeroMuted" style={styles.term}>
-              {ledgerYear[name] < 0 ? '− ' : sign}
-              {t(`account.sum.${name}`, { days: Math.abs(ledgerYear[name]) })}
-            </Text>
-          ),
-        )}
-      </Row>
+      <Text variant="small" color="onHeroMuted">
+        {[credits, debits].map((terms) => terms.filter(Boolean).join(' ')).join('\n')}
+      </Text>
       {children}
     </Hero>
   );
 }
-
-const styles = StyleSheet.create({ term: { paddingRight: SPACE.xs } });

@@ -9,7 +9,7 @@ import { describeDay } from '@/lib/i18n/describeDay';
 import type { ColorName } from '@/lib/theme/palettes';
 import { useLocale } from '@/providers/LanguageProvider';
 
-import { DAY_METRICS, type DaySize } from './dayMetrics';
+import type { DaySize } from './dayMetrics';
 import { DayShape } from './DayShape';
 import { useMarkStyles } from './useMarkStyles';
 
@@ -75,5 +75,5 @@ export function DayCell({ mark, size, isSelected, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   today: { position: 'absolute', top: 0 },
-  miniatureNumeral: { fontSize: DAY_METRICS.miniature.font },
+  miniatureNumeral: { fontSize: 10 },
 });

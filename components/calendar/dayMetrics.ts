@@ -1,8 +1,8 @@
 /** Pixel sizes of a day cell. `band` is the outlined run of days off, centred in `row`. */
 export const DAY_METRICS = {
-  grid: { row: 48, band: 38, shape: 30, font: 14, ring: 2 },
-  ribbon: { row: 48, band: 38, shape: 27, font: 14, ring: 2 },
-  miniature: { row: 26, band: 20, shape: 17, font: 10, ring: 1 },
+  grid: { row: 48, band: 38, shape: 30, ring: 2 },
+  ribbon: { row: 48, band: 38, shape: 26, ring: 2 },
+  miniature: { row: 26, band: 20, shape: 17, ring: 1 },
 } as const;
 
 export type DaySize = keyof typeof DAY_METRICS;

@@ -20,13 +20,18 @@ export function NumberInput<Value>(props: Props<Value>): ReactNode {
 }
 
 /** Echoes a valid date in words, with its weekday. */
-export function DateInput({ hint, ...props }: Props<IsoDate>): ReactNode {
-  const { t, formatFullDate } = useLocale();
+export function DateInput({
+  hint,
+  isNarrow,
+  ...props
+}: Props<IsoDate> & { isNarrow?: boolean }): ReactNode {
+  const { t, formatFullDate, formatShortDate } = useLocale();
+  const formatEcho = isNarrow ? formatShortDate : formatFullDate;
   const { value } = props.field;
   return (
     <NumberInput
       placeholder={t('input.datePlaceholder')}
-      hint={value ? formatFullDate(value) : hint}
+      hint={value ? formatEcho(value) : hint}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react'
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Hint } from '@/components/ui/Hint';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useLocale } from '@/providers/LanguageProvider';
@@ -64,7 +65,7 @@ export function FormScreen({
       }
       footer={
         <>
-          {status}
+          {status || (!onSave && isDirty && <Hint>{t('input.incomplete')}</Hint>)}
           <Button
             label={saveLabel ?? t('common.save')}
             isDisabled={!onSave}

@@ -2,21 +2,23 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
-import type { IsoDate } from '@/lib/calendar/dates';
 import { useLocale } from '@/providers/LanguageProvider';
 
 import { DateInput } from './FieldInput';
-import type { Field } from './useField';
+import type { RangeFields } from './useRangeFields';
 
 interface Props {
-  fields: { from: Field<IsoDate>; to: Field<IsoDate> };
+  fields: RangeFields;
   fromLabel?: string;
   toLabel?: string;
 }
 
 const MIN_INPUT_WIDTH = 120;
 
-/** Two date inputs side by side, or stacked if the system text size leaves no room. */
+/**
+ * Two date inputs side by side, or stacked if the system text size leaves no room. Each always has
+ * a one-line hint, so that a grid below does not move when a date is picked.
+ */
 export function RangeInputs({ fields, fromLabel, toLabel }: Props): ReactNode {
   const { t } = useLocale();
   const slot = {
@@ -27,10 +29,20 @@ export function RangeInputs({ fields, fromLabel, toLabel }: Props): ReactNode {
   return (
     <Row gap="md" align="top" wraps>
       <View style={slot}>
-        <DateInput label={fromLabel ?? t('common.from')} field={fields.from} />
+        <DateInput
+          label={fromLabel ?? t('common.from')}
+          hint={t('input.firstDay')}
+          field={fields.from}
+          isNarrow
+        />
       </View>
       <View style={slot}>
-        <DateInput label={toLabel ?? t('common.to')} field={fields.to} />
+        <DateInput
+          label={toLabel ?? t('common.to')}
+          hint={t('input.lastDay')}
+          field={fields.to}
+          isNarrow
+        />
       </View>
     </Row>
   );

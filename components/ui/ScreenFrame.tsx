@@ -50,6 +50,8 @@ export function ScreenFrame({ footer, children, ...headerProps }: ScreenFramePro
 }
 
 export const SCROLL_PROPS: ScrollViewProps = {
+  // Lets a browser's keyboard scroll content that has no control of its own.
+  tabIndex: Platform.OS === 'web' ? 0 : undefined,
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: Platform.OS === 'ios' ? 'interactive' : 'none',
 };

@@ -13,11 +13,11 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** react-native-web binds the space key for buttons only; checkboxes and radios need it too. */
-function getSpaceKeyProps(onPress: () => void): object {
+/** react-native-web omits Space for checkboxes, radios and tabs, and Enter for links. */
+function getMissingKeyProps(role: Props['role'], onPress: () => void): object {
   return {
     onKeyDown(event: KeyboardEvent) {
-      if (event.key !== ' ') return;
+      if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
       event.preventDefault();
       onPress();
     },
@@ -31,7 +31,7 @@ export function Touchable({ role = 'button', style, onPress, ...props }: Props):
       role={role}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
-      {...(Platform.OS === 'web' && role !== 'button' && getSpaceKeyProps(onPress))}
+      {...(Platform.OS === 'web' && role !== 'button' && getMissingKeyProps(role, onPress))}
       {...props}
     />
   );

@@ -4,6 +4,7 @@ import type { LeaveEntry } from './leaveEntry';
 import { getLeaveYear } from './leaveYear';
 import { canCarryOver, getLedgerYear, type Ledger } from './ledger';
 import type { LedgerYear } from './ledgerYear';
+import { getPayoutDays } from './payoutDays';
 import { containsDate, getYearRange, hasOverlap } from '../calendar/dateRange';
 import { buildDate, getYear, type IsoDate } from '../calendar/dates';
 import { isSupportedYear } from '../calendar/supportedYears';
@@ -59,12 +60,11 @@ const checkLapsed: AlertRule = (ledgerYear) =>
 const checkOverdraft: AlertRule = ({ ownBalance }) =>
   ownBalance < 0 ? [{ kind: 'overdraft', days: -ownBalance }] : [];
 
-const checkPayout: AlertRule = ({ year, remaining, atRisk }, { account }) => {
+const checkPayout: AlertRule = ({ year }, { account, today }) => {
   const { endDate } = account.profile;
-  const days = sumDays([remaining, -atRisk]);
-  return endDate && getYear(endDate) === year && days > 0
-    ? [{ kind: 'payout', days, endDate }]
-    : [];
+  if (!endDate || getYear(endDate) !== year) return [];
+  const days = getPayoutDays(account, today).remainingDays;
+  return days > 0 ? [{ kind: 'payout', days, endDate }] : [];
 };
 
 const checkWaitingPeriod: AlertRule = ({ year }, { account, today }) => {

@@ -1,5 +1,6 @@
-import { getLedgerYear, type Ledger } from './ledger';
-import type { IsoDate } from '../calendar/dates';
+import type { Account } from './account';
+import { calculateLedger, getLedgerYear } from './ledger';
+import { getLaterDate, type IsoDate } from '../calendar/dates';
 import { getNearestSupportedYear } from '../calendar/supportedYears';
 import { sumDays } from '../law/rounding';
 
@@ -9,19 +10,15 @@ export interface PayoutDays {
   lapsedDays: number;
 }
 
-/** The days that the account can offer for payout if the employment ends in the year of `lastDate`. */
-export function getPayoutDays(ledger: Ledger, lastDate: IsoDate): PayoutDays {
-  const lastYear = getNearestSupportedYear(lastDate);
-  const { remaining, planned, carried } = getLedgerYear(ledger, lastYear);
-  const lapsingDays = carried
-    .filter(({ status, deadline }) => status === 'expiring' && deadline < lastDate)
-    .map(({ unused }) => unused);
-  const balance = sumDays([remaining, -sumDays(lapsingDays)]);
-  const lapsedByYear = ledger.filter(({ year }) => year <= lastYear).map(({ lapsed }) => lapsed);
+/** The balance as it will stand on the last day of the employment, or today if none is set. */
+export function getPayoutDays(account: Account, today: IsoDate): PayoutDays {
+  const lastDate = account.profile.endDate ?? today;
+  const ledger = calculateLedger(account, getLaterDate(lastDate, today));
+  const { remaining, planned } = getLedgerYear(ledger, getNearestSupportedYear(lastDate));
   return {
-    remainingDays: Math.max(0, balance),
+    remainingDays: Math.max(0, remaining),
     // Planned days beyond the entitlement are no claim.
-    plannedDays: Math.max(0, sumDays([planned, Math.min(0, balance)])),
-    lapsedDays: sumDays([...lapsedByYear, ...lapsingDays]),
+    plannedDays: Math.max(0, sumDays([planned, Math.min(0, remaining)])),
+    lapsedDays: sumDays(ledger.map(({ lapsed }) => lapsed)),
   };
 }

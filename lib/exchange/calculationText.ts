@@ -13,9 +13,9 @@ export function createCalculationText(locale: Locale, calculation: Calculation):
   const inputs = describeInputs(locale, calculation.inputs).map(
     ({ label, value }) => `${label}: ${value}`,
   );
-  const steps = calculation.steps.map((step, index) => {
+  const steps = calculation.steps.map((step) => {
     const { formula, reason } = describeStep(locale, step);
-    return `${index + 1}. ${formula}\n${reason} (${CITATIONS[step.citation].label})`;
+    return `• ${formula}\n${reason} (${CITATIONS[step.citation].label})`;
   });
   return [
     `${t(`calculators.${calculation.kind}.title`)}: ${describeOutput(locale, calculation)}`,

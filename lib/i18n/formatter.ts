@@ -25,6 +25,8 @@ export interface Formatter {
   formatWeekdayDayMonth: (date: IsoDate) => string;
   /** Friday 7 May 2027 */
   formatFullDate: (date: IsoDate) => string;
+  /** Fri 24 Dec 2027 */
+  formatShortDate: (date: IsoDate) => string;
   /** May 2027 */
   formatMonthYear: (date: IsoDate) => string;
   /** 6–9 May 2027, 28 Dec 2026 – 5 Jan 2027 */
@@ -85,6 +87,8 @@ function createFormatter(language: Language): Formatter {
     formatDate,
     formatWeekdayDayMonth,
     formatFullDate: (date) => `${formatWeekdayDayMonth(date)} ${getYear(date)}`,
+    formatShortDate: (date) =>
+      `${names.shortWeekdays[getWeekday(date)]}${weekdaySuffix} ${formatDayShortMonth(date)} ${getYear(date)}`,
     formatMonthYear: (date) => `${names.months[getMonth(date) - 1]} ${getYear(date)}`,
     formatRange,
     names,

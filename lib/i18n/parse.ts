@@ -8,6 +8,7 @@ export type ParseProblem =
 export type Parsed<Value> = { value: Value | null } | { problem: ParseProblem };
 
 const MINUS_SIGN = /^[-−–]/;
+const LEADING_WEEKDAY = /^(mo|di|mi|do|fr|sa|so|tu|we|th|su)[a-z]*[., ]+(?=\w)/;
 const LAST_TWO_DIGIT_YEAR_IN_2000S = 30;
 
 // The whole euros are ungrouped, or grouped by a separator that differs from the decimal one.
@@ -78,7 +79,8 @@ export function parseDate(text: string, today: IsoDate): Parsed<IsoDate> {
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/ ?([-.,/]) ?/g, '$1')
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1');
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(LEADING_WEEKDAY, '');
   if (normalized === '') return { value: null };
 
   const [dayText, monthText, yearText] = splitDate(normalized) ?? [];

@@ -98,6 +98,14 @@ function listEmploymentNotices({ year, startDate, endDate }: EmploymentYear): No
   return notices;
 }
 
+/** § 208(2) SGB IX counts only months within the employment. */
+function countPartYearDisabilityMonths(input: ProRataInput): number {
+  const { disabilityMonths = 0 } = input;
+  return disabilityMonths === 12
+    ? 0
+    : Math.min(disabilityMonths, countFullMonths(getEmployedRange(input)));
+}
+
 /** The leave days of one calendar year, given the first and last day of the employment. */
 export function calculateProRata(input: ProRataInput): ProRata {
   const proRataCase = getProRataCase(input);
@@ -106,7 +114,7 @@ export function calculateProRata(input: ProRataInput): ProRata {
 
   const { daysPerWeek } = claim.periods[claim.periods.length - 1];
   return roundClaim({
-    ...addPartYearDisabilityLeave(claim, daysPerWeek, input.disabilityMonths),
+    ...addPartYearDisabilityLeave(claim, daysPerWeek, countPartYearDisabilityMonths(input)),
     notices: [...claim.notices, ...listEmploymentNotices(input)],
     proRataCase,
   });

@@ -1,6 +1,6 @@
 import { scoreBreak, scoreFallbackBreak } from './planScore';
 import { getBreakRules, shouldSpendAll, type BreakRules, type PlanStyle } from './planStyles';
-import type { Timeline } from './timeline';
+import type { Timeline, Workday } from './timeline';
 import type { WishMatcher } from './wishes';
 import type { DateRange } from '../calendar/dateRange';
 import type { IsoDate } from '../calendar/dates';
@@ -37,6 +37,18 @@ function listRulesByWorkday({ days, workdays }: Timeline, style: PlanStyle): Bre
   });
 }
 
+/** The first workday from `startIndex` on that starts a kept range, or `workdays.length`. */
+function findNextKeptIndex(
+  workdays: readonly Workday[],
+  kept: readonly DateRange[],
+  startIndex: number,
+): number {
+  const keptIndex = workdays.findIndex(
+    ({ date }, index) => index >= startIndex && kept.some(({ from }) => from === date),
+  );
+  return keptIndex === -1 ? workdays.length : keptIndex;
+}
+
 function listBreaksStartingAt(
   { workdays }: Timeline,
   firstIndex: number,
@@ -68,7 +80,11 @@ function listBreaksStartingAt(
       daysOff / cost >= rules.minRatio &&
       (hasHoliday || !rules.needsHoliday);
     if (matchesRules || measures.isKept) {
-      const nextIndex = Math.min(lastIndex + 1 + rules.minGap, workdays.length);
+      // The style's gap does not apply between two kept breaks.
+      const gapLimit = measures.isKept
+        ? findNextKeptIndex(workdays, options.kept, lastIndex + 2)
+        : workdays.length;
+      const nextIndex = Math.min(lastIndex + 1 + rules.minGap, gapLimit);
       const score = scoreBreak(measures, spendsAll);
       const wishMask = options.matchWishes(fromDayIndex, following.dayIndex - 1);
       candidates.push({ firstIndex, lastIndex, nextIndex, cost, score, wishMask });

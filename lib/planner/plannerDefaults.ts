@@ -2,6 +2,7 @@ import { getLedgerYear, type Ledger } from '../account/ledger';
 import { getYearRange, listYears, type DateRange } from '../calendar/dateRange';
 import { addDays, addMonths, getMonth, getYear, type IsoDate } from '../calendar/dates';
 import { getNearestSupportedDate } from '../calendar/supportedYears';
+import { sumDays } from '../law/rounding';
 
 const OCTOBER = 10;
 
@@ -16,8 +17,10 @@ export function getDefaultRange(today: IsoDate): DateRange {
 /** The bookable balance of the first year in `range` that has one, rounded down to half days. */
 export function getAvailableBudget(ledger: Ledger, range: DateRange | null): number {
   if (!range) return 0;
-  const balances = listYears(range).map(
-    (year) => Math.floor(getLedgerYear(ledger, year).remaining * 2) / 2,
-  );
+  const balances = listYears(range).map((year) => {
+    const { ownBalance, carried } = getLedgerYear(ledger, year);
+    const usableCredits = carried.filter(({ deadline }) => deadline >= range.from);
+    return Math.floor(sumDays([ownBalance, ...usableCredits.map(({ unused }) => unused)]) * 2) / 2;
+  });
   return balances.find((balance) => balance >= 1) ?? 0;
 }

@@ -15,7 +15,10 @@ export type DecodedRecord<Name extends RecordName> =
 const envelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() }),
+  v.object({
+    version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+    data: v.optional(v.unknown()),
+  }),
 );
 
 export function getStorageKey(name: RecordName): string {

@@ -6,6 +6,7 @@ import { areValid } from '@/components/forms/useField';
 import { getEntitlementDefaults } from '@/lib/account/calculatorDefaults';
 import { describeClaim } from '@/lib/i18n/describeCalculation';
 import { calculateEntitlement } from '@/lib/law/entitlement';
+import { getWaitingPeriodEnd } from '@/lib/law/waitingPeriod';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 
@@ -21,12 +22,16 @@ export function EntitlementCalculator(): ReactNode {
   const inputs = { ...termsFields.terms, startDate: startDate.value };
   const result = areValid(termsFields, startDate) ? calculateEntitlement(inputs) : null;
 
+  const waitingPeriod = startDate.value
+    ? `\n${t('alerts.waitingTitle', { lastDate: getWaitingPeriodEnd(startDate.value) })}`
+    : '';
+
   return (
     <CalculatorLayout
       kind="entitlement"
       inputs={inputs}
       result={result}
-      detail={result && describeClaim(locale, result)}
+      detail={result && describeClaim(locale, result) + waitingPeriod}
     >
       <LeaveTermsInputs fields={termsFields} />
       <DateInput

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { NumberInput } from '@/components/forms/FieldInput';
 import { useDaysField } from '@/components/forms/typedFields';
@@ -60,8 +60,8 @@ function OptionalDaysInput({
 
 export function PayoutCalculator(): ReactNode {
   const { t } = useLocale();
-  const { profile, ledger, today } = useAccount();
-  const offered = getPayoutDays(ledger, profile.endDate ?? today);
+  const { account, today } = useAccount();
+  const offered = useMemo(() => getPayoutDays(account, today), [account, today]);
   const earnings = useEarningsFields();
   const days = useDaysField(offered.remainingDays, { isRequired: true });
   const planned = useOptionalDays(offered.plannedDays);

@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Heading';
 import { Hero } from '@/components/ui/Hero';
+import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { listProRataInputs } from '@/lib/account/proRataInput';
@@ -42,6 +43,11 @@ export function OnboardingScreen(): ReactNode {
       }
       footer={
         <>
+          {!account && (
+            <Hint>
+              {t(form.termsFields.state ? 'input.incomplete' : 'onboarding.stateMissing')}
+            </Hint>
+          )}
           <Button label={t('onboarding.start')} isDisabled={!account} onPress={saveAccount} />
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} isCentered>
             {t('law.notAdvice')}

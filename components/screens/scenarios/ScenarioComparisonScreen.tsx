@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { BreakTimeline } from '@/components/calendar/BreakTimeline';
 import { useHeroStyles } from '@/components/ui/Hero';
+import { Hint } from '@/components/ui/Hint';
 import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
 import { Text } from '@/components/ui/Text';
@@ -69,6 +70,9 @@ export function ScenarioComparisonScreen(): ReactNode {
         </>
       )}
       <ComparisonTable columns={[first, second]} />
+      {[...first.breaks, ...second.breaks].some((item) => item.includesBookedLeave) && (
+        <Hint>{t('planner.includesBooked')}</Hint>
+      )}
     </Screen>
   );
 }

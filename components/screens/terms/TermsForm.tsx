@@ -28,11 +28,12 @@ export function TermsForm({ date, children }: PropsWithChildren<{ date: IsoDate 
   const { profile } = useAccount();
   const [stored] = useState(() => getTermsOn(profile, date));
   const fields = useTermsFields({ ...stored, localHolidays: profile.localHolidays });
-  const [editKind, setEditKind] = useState<(typeof EDIT_KINDS)[number]>('change');
+  const [editKind, setEditKind] = useState<(typeof EDIT_KINDS)[number] | null>(null);
   const changeDate = useDateField(null, { isRequired: true, needsSupportedYear: true });
 
   const { terms, localHolidays, contractDays } = fields;
   const hasNewTerms = terms !== null && !hasSameTerms(terms, stored);
+  const isKindMissing = hasNewTerms && editKind === null;
   const isDatedChange = hasNewTerms && editKind === 'change';
   const followsProposal =
     contractDays.isValid && contractDays.value === proposeContractDays(stored, fields.workdays);
@@ -45,20 +46,32 @@ export function TermsForm({ date, children }: PropsWithChildren<{ date: IsoDate 
 
   function buildChange(): ((account: Account) => Account) | null {
     const from = isDatedChange ? changeDate.value : date;
-    if (!terms || !from) return null;
+    if (!terms || !from || isKindMissing) return null;
     const applyTerms = isDatedChange ? addTermsChange : correctTerms;
     return (account) =>
       updateProfile(account, { ...applyTerms(account.profile, from, terms), localHolidays });
   }
 
+  const applyChange = buildChange();
   return (
     <AccountFormScreen
       title={t('terms.title')}
       isDirty={fields.isDirty}
-      applyChange={buildChange()}
-      status={isDatedChange && !changeDate.isValid && <Hint>{t('terms.dateMissing')}</Hint>}
+      applyChange={applyChange}
+      status={
+        hasNewTerms &&
+        !applyChange && <Hint>{t(isKindMissing ? 'terms.kindMissing' : 'terms.dateMissing')}</Hint>
+      }
     >
       {children}
+      <Segmented
+        label={t('terms.question')}
+        hint={editKind ? t(`terms.kindHints.${editKind}`) : undefined}
+        options={EDIT_KINDS.map((value) => ({ value, label: t(`terms.kinds.${value}`) }))}
+        value={editKind}
+        onChange={setEditKind}
+      />
+      {editKind === 'change' && <DateInput label={t('inputs.changeDate')} field={changeDate} />}
       <TermsInputs fields={{ ...fields, updateChoices }} />
       {terms && followsProposal && terms.contractDays !== stored.contractDays && (
         <Banner
@@ -70,16 +83,6 @@ export function TermsForm({ date, children }: PropsWithChildren<{ date: IsoDate 
           })}
         />
       )}
-      {hasNewTerms && (
-        <Segmented
-          label={t('terms.question')}
-          hint={t(`terms.kindHints.${editKind}`)}
-          options={EDIT_KINDS.map((value) => ({ value, label: t(`terms.kinds.${value}`) }))}
-          value={editKind}
-          onChange={setEditKind}
-        />
-      )}
-      {isDatedChange && <DateInput label={t('inputs.changeDate')} field={changeDate} />}
     </AccountFormScreen>
   );
 }

@@ -3,20 +3,18 @@ export const account = {
     title: 'Urlaubskonto {{year}}',
     daysLeft_one: 'Tag übrig',
     daysLeft_other: 'Tage übrig',
-    sum: {
-      entitlement: '{{days, number}} Anspruch',
-      carriedOver: '{{days, number}} Übertrag',
-      adjustment: '{{days, number}} Korrektur',
-      taken: '{{days, number}} genommen',
-      planned: '{{days, number}} geplant',
-      lapsed: '{{days, number}} verfallen',
-    },
     validUntil: 'gültig bis {{deadline, date}}',
     noDeadline: 'unbefristet gültig',
     yearCost: 'Vom Konto {{year}}: {{days, days}}.',
     remainingIn: 'Übrige Tage {{year}}',
     effect: 'Das ändert sich',
     noEffect: 'Dein Urlaubskonto bleibt, wie es ist.',
+    sum: {
+      credits: '{{entitlement, number}} Anspruch + {{carriedOver, number}} Übertrag',
+      adjustment: '{{sign}} {{days, number}} Korrektur',
+      debits: '− {{taken, number}} genommen − {{planned, number}} geplant',
+      lapsed: '− {{days, number}} verfallen',
+    },
   },
   overview: {
     openStatement: 'Kontoauszug ansehen',
@@ -36,11 +34,11 @@ export const account = {
     employerWarning:
       'Nach der Rechtsprechung verfällt Urlaub nur, wenn dein Arbeitgeber dich vorher klar darauf hingewiesen hat.',
     countdown_one: 'Morgen ist der letzte Tag.',
-    countdown_other: 'Dir bleiben nur noch {{count}} Tage Zeit.',
+    countdown_other: 'Die Frist endet in {{count}} Tagen.',
     lastDay: 'Heute ist der letzte Tag.',
     planDays: 'Tage verplanen',
     remind: 'Erinnere mich',
-    yearEndTitle: 'Bis zum {{deadline, dayMonth}} noch offen: {{days, days}}',
+    yearEndTitle: 'Noch {{days, days}} Urlaub offen bis zum {{deadline, dayMonth}}',
     yearEndText:
       'Urlaub wandert nicht von selbst ins neue Jahr, dafür braucht es einen Grund oder eine Vereinbarung. Er verfällt aber nur nach einem klaren Hinweis deines Arbeitgebers.',
     joinerText:

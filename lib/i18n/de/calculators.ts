@@ -4,7 +4,7 @@ export const calculators = {
     daysAYear: 'Tage im Jahr',
     week: '{{daysPerWeek}}-Tage-Woche',
     perWeek: '{{daysPerWeek}} je Woche',
-    noResult: 'Füll die Felder aus oder korrigiere sie, dann erscheint das Ergebnis.',
+    noResult: 'Angaben fehlen oder sind ungültig',
     aboveMinimum: 'Gesetzlich {{statutory, number}} · vertraglich {{value, number}}',
     gross: 'brutto',
     dailyRate: 'Tagessatz {{rate, money}}',

@@ -51,6 +51,9 @@ export const common = {
     endBeforeStart: 'Das Ende darf nicht vor dem Beginn liegen',
     unsupportedYear: 'Für dieses Jahr nicht verfügbar',
     notBefore: 'Das früheste Datum ist der {{date, date}}.',
+    firstDay: 'Erster Tag',
+    lastDay: 'Letzter Tag',
+    incomplete: 'Füll die Felder oben aus oder korrigiere sie.',
   },
   discard: {
     title: 'Änderungen verwerfen?',

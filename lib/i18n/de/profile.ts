@@ -1,7 +1,7 @@
 export const profile = {
   onboarding: {
-    welcome: 'Dein Urlaubskonto und Planer',
-    headline: 'Mach aus wenig Urlaub lange frei',
+    welcome: 'Wenig Urlaub, lange frei',
+    headline: 'Ein Urlaubstag, vier Tage frei',
     optionalSection: 'Dein Stand {{year}}',
     carriedHint: 'Was du am 1. Januar ins neue Jahr mitgenommen hast.',
     carriedAfterDeadlineHint:
@@ -10,6 +10,7 @@ export const profile = {
     privacy:
       'Kein Konto, kein Server: Deine Angaben bleiben auf diesem Gerät. Du kannst später alles ändern.',
     start: 'Los geht’s',
+    stateMissing: 'Wähle zuerst dein Bundesland.',
   },
   profile: {
     state: 'Bundesland',
@@ -53,7 +54,7 @@ export const profile = {
       change: 'Urlaub vor diesem Datum bleibt so gezählt, wie er ist.',
       correction: 'Die bisherige Angabe war falsch. Früherer Urlaub wird neu gezählt.',
     },
-    dateMissing: 'Gib oben das Datum der Änderung an oder wähle „Korrektur“.',
+    dateMissing: 'Gib oben an, ab wann die Änderung gilt.',
     proposal:
       'Auf deine neue Woche umgerechnet: {{days, number}} × {{newDaysPerWeek}} ÷ {{oldDaysPerWeek}} = {{result, days}}. Überschreib die Zahl, wenn dein Vertrag etwas anderes sagt.',
     periods: 'Zeitraum, den du bearbeitest',
@@ -61,6 +62,7 @@ export const profile = {
     from: 'Ab {{date, date}}',
     deleteChange: 'Änderung vom {{date, date}} löschen',
     changeDeleted: 'Änderung gelöscht.',
+    kindMissing: 'Wähle oben, ob es eine Änderung oder eine Korrektur ist.',
   },
   employment: {
     title: 'Arbeitsverhältnis',

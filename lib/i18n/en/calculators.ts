@@ -4,7 +4,7 @@ export const calculators = {
     daysAYear: 'days a year',
     week: '{{daysPerWeek}}-day week',
     perWeek: '{{daysPerWeek}} a week',
-    noResult: 'Fill in or correct the fields below to see the result.',
+    noResult: 'Fill in or correct the fields below',
     aboveMinimum: 'By law {{statutory, number}} · by contract {{value, number}}',
     gross: 'gross',
     dailyRate: 'Daily rate {{rate, money}}',

@@ -50,6 +50,9 @@ export const common = {
     endBeforeStart: 'End date must be after start',
     unsupportedYear: 'Not available for this year',
     notBefore: 'The earliest date is {{date, date}}.',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    incomplete: 'Fill in or correct the fields above.',
   },
   discard: {
     title: 'Discard your changes?',

@@ -1,7 +1,7 @@
 export const profile = {
   onboarding: {
-    welcome: 'Your leave account and planner',
-    headline: 'Turn a few leave days into long breaks',
+    welcome: 'Little leave, long breaks',
+    headline: 'One leave day, four days off',
     optionalSection: 'Where you stand in {{year}}',
     carriedHint: 'What you took into this year on 1 January.',
     carriedAfterDeadlineHint: 'Only days that you used by 31 March or that are still valid.',
@@ -9,6 +9,7 @@ export const profile = {
     privacy:
       'No account, no server: what you enter stays on this device. You can change all of it later.',
     start: 'Get started',
+    stateMissing: 'Choose your state to begin.',
   },
   profile: {
     state: 'Federal state',
@@ -53,7 +54,7 @@ export const profile = {
       change: 'Leave before that date stays counted as it is.',
       correction: 'The old entry was wrong. Earlier leave is counted again.',
     },
-    dateMissing: 'Enter the date of the change above, or choose “Correction”.',
+    dateMissing: 'Enter the date of the change above.',
     proposal:
       'Converted to your new week: {{days, number}} × {{newDaysPerWeek}} ÷ {{oldDaysPerWeek}} = {{result, days}}. Overwrite it if your contract says otherwise.',
     periods: 'Period to edit',
@@ -61,6 +62,7 @@ export const profile = {
     from: 'From {{date, date}}',
     deleteChange: 'Delete the change of {{date, date}}',
     changeDeleted: 'Change deleted.',
+    kindMissing: 'Choose above whether this is a change or a correction.',
   },
   employment: {
     title: 'Employment',
