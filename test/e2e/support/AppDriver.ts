@@ -40,11 +40,17 @@ export class AppDriver {
   }
 
   async pressRow(title) {
-    await this.screen.getByRole('button').filter({ has: this.page.getByText(title, { exact: true }) }).first().click();
+    await this.screen
+      .getByRole('button')
+      .filter({ has: this.page.getByText(title, { exact: true }) })
+      .first()
+      .click();
   }
 
   async pressRadio(name, groupName) {
-    const scope = groupName ? this.screen.getByRole('radiogroup', { name: groupName, exact: true }) : this.screen;
+    const scope = groupName
+      ? this.screen.getByRole('radiogroup', { name: groupName, exact: true })
+      : this.screen;
     await scope.getByRole('radio', { name, exact: true }).click();
   }
 
@@ -82,7 +88,14 @@ export class AppDriver {
     await expect(button).toBeHidden();
   }
 
-  async fillOnboarding({ state = 'DE-NW', contractDays, carriedOver, usedBefore, startDate, checkboxes = [] } = {}) {
+  async fillOnboarding({
+    state = 'DE-NW',
+    contractDays,
+    carriedOver,
+    usedBefore,
+    startDate,
+    checkboxes = [],
+  } = {}) {
     const { t } = this;
     await this.getField(t('profile.state')).selectOption(state);
     const year = await this.page.evaluate(() => new Date().getFullYear());
@@ -115,11 +128,21 @@ export class AppDriver {
 
   async captureDownload(trigger) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), trigger()]);
-    return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+    return {
+      name: download.suggestedFilename(),
+      text: await readFile(await download.path(), 'utf8'),
+    };
   }
 
   async pickBackup(text) {
-    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.pressButton(this.t('backup.restore'))]);
-    await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+    const [chooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(this.t('backup.restore')),
+    ]);
+    await chooser.setFiles({
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    });
   }
 }

@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
-import { AppDriver } from './AppDriver';
-
 import { startStaticServer } from '@/dev/scripts/staticServer';
+
+import { AppDriver } from './AppDriver';
 
 export const test = base.extend({
   devUrl: [

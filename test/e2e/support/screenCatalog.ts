@@ -94,7 +94,7 @@ export const SCREEN_CATALOG = [
   defineScreen('paywall-unreachable', { ...OFFICE, store: 'unreachable' }, openCalculator('pay')),
   defineScreen('paywall-unlocked', PREMIUM, openSetting('premium.title')),
   defineScreen('settings', { sample: 'shopWorker' }, openSetting('settings.language')),
-  defineScreen('terms', { sample: 'partTimer' }, openSetting('terms.title'), (app) => app.toggleCheckbox(/^Fr/), fillField('inputs.changeDate', '1.4.2027')),
+  defineScreen('terms', { sample: 'partTimer' }, openSetting('terms.title'), pressRadio('terms.kinds.change'), (app) => app.toggleCheckbox(/^Fr/), fillField('inputs.changeDate', '1.4.2027')),
   defineScreen('employment', { sample: 'leaver' }, openSetting('employment.title')),
   defineScreen('new-job', OFFICE, openSetting('employment.title'), pressRow('employment.newJob'), fillField('inputs.startDate', '1.10.2027')),
   defineScreen('days-off', OFFICE, openSetting('daysOff.title')),
