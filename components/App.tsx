@@ -1,3 +1,4 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -14,6 +15,9 @@ import { TodayProvider } from '@/providers/TodayProvider';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { useAppFonts } from './ui/useAppFonts';
+
+// RootNavigator hides the splash screen once the fonts and the stored data have loaded.
+preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactNode {
   const areFontsReady = useAppFonts();

@@ -15,7 +15,7 @@ interface DerivedAccount extends DayMarkSource {
   account: Account;
   profile: Profile;
   /** The terms in force today. */
-  terms: Terms;
+  terms: Required<Terms>;
   ledger: Ledger;
 }
 

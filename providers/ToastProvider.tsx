@@ -21,7 +21,8 @@ export interface ToastMessage {
 interface ToastActions {
   showToast: (toast: ToastMessage) => void;
   /** Has no effect if another toast has replaced `toast`. */
-  dismissToast: (toast: ToastMessage | null) => void;
+  dismissToast: (toast: ToastMessage) => void;
+  dismissErrorToast: () => void;
 }
 
 const PLAIN_TIMEOUT_MS = 5_000;
@@ -36,6 +37,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const actions = useMemo(
     (): ToastActions => ({
       showToast: setToast,
+      dismissErrorToast: () => setToast((current) => (current?.isError ? null : current)),
       dismissToast: (dismissed) => setToast((current) => (current === dismissed ? null : current)),
     }),
     [],

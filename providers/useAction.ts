@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 
 import { StorageFullError } from '@/lib/storage/sizeLimit';
 
 import { useLocale } from './LanguageProvider';
-import { useToastActions, type ToastMessage } from './ToastProvider';
+import { useToastActions } from './ToastProvider';
 
 interface ActionOptions {
   /** Selects the error message. */
@@ -18,33 +18,31 @@ export function useAction<Args extends unknown[]>(
   { failure = 'write', allowsOverlap = false }: ActionOptions = {},
 ): (...args: Args) => void {
   const { t } = useLocale();
-  const { showToast, dismissToast } = useToastActions();
+  const { showToast, dismissErrorToast } = useToastActions();
   const actionRef = useRef(action);
   const isRunningRef = useRef(false);
-  const errorToastRef = useRef<ToastMessage | null>(null);
 
   useLayoutEffect(() => {
     actionRef.current = action;
   });
-  useEffect(() => () => dismissToast(errorToastRef.current), [dismissToast]);
 
   return useCallback(
     async function runAction(...args: Args): Promise<void> {
       if (isRunningRef.current && !allowsOverlap) return;
       isRunningRef.current = true;
-      if (errorToastRef.current) dismissToast(errorToastRef.current);
+      dismissErrorToast();
       try {
         await actionRef.current(...args);
       } catch (error) {
         const retry = { label: t('common.retry'), onPress: () => runAction(...args) };
-        errorToastRef.current =
+        showToast(
           error instanceof StorageFullError
             ? { text: t('failures.storageFull'), isError: true }
-            : { text: t(`failures.${failure}`), isError: true, action: retry };
-        showToast(errorToastRef.current);
+            : { text: t(`failures.${failure}`), isError: true, action: retry },
+        );
       }
       isRunningRef.current = false;
     },
-    [allowsOverlap, dismissToast, failure, showToast, t],
+    [allowsOverlap, dismissErrorToast, failure, showToast, t],
   );
 }

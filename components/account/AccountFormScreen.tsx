@@ -1,15 +1,15 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import { FormScreen } from '@/components/forms/FormScreen';
-import { ValueRow } from '@/components/ui/ValueRow';
-import type { Account } from '@/lib/account/account';
+import { updateProfile, type Account } from '@/lib/account/account';
 import { calculateLedger } from '@/lib/account/ledger';
 import { listYearChanges } from '@/lib/account/ledgerComparison';
+import { getYear } from '@/lib/calendar/dates';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
-import { useCommit } from '@/providers/useCommit';
+import { useUndoableCommit } from '@/providers/useUndoableCommit';
 
-import { ChangePreview } from './ChangePreview';
+import { BalanceChange, ChangePreview } from './ChangePreview';
 
 interface Props extends Pick<
   ComponentProps<typeof FormScreen>,
@@ -29,9 +29,11 @@ export function AccountFormScreen({
   children,
   ...formProps
 }: Props): ReactNode {
-  const { t, formatChange } = useLocale();
   const { account, ledger, today } = useAccount();
-  const commitChange = useCommit();
+  const { t } = useLocale();
+  const commitWithUndo = useUndoableCommit();
+  const revertChange = ({ profile }: Account): Account =>
+    updateProfile(account, { adConsent: profile.adConsent });
   const changes =
     applyChange && formProps.isDirty
       ? listYearChanges(
@@ -40,23 +42,17 @@ export function AccountFormScreen({
           account.profile.firstYear,
         )
       : null;
-  const firstChange = changes?.[0];
-  const balance = firstChange?.terms.find(({ name }) => name === 'remaining');
+
+  const mainChange = changes?.find(({ lastYear }) => lastYear >= getYear(today)) ?? changes?.[0];
 
   return (
     <FormScreen
       {...formProps}
-      onSave={applyChange && (() => commitChange(applyChange))}
-      status={
-        balance ? (
-          <ValueRow
-            label={t('account.remainingIn', { year: firstChange?.firstYear })}
-            value={formatChange(balance.before, balance.after)}
-          />
-        ) : (
-          status
-        )
+      onSave={
+        applyChange &&
+        (() => commitWithUndo({ text: t('common.saved'), applyChange, revertChange }))
       }
+      status={mainChange ? <BalanceChange change={mainChange} /> : status}
     >
       {children}
       {changes && <ChangePreview changes={changes} />}

@@ -40,7 +40,10 @@ export function BreakCard({ item, children }: PropsWithChildren<{ item: Break }>
         </Row>
         <Column gap="none">
           <Text variant="small">
-            {t('planner.leaveDates', { count: cost, range: formatRange(getLeaveRange(item)) })}
+            {t('planner.leaveDates', {
+              count: cost,
+              range: locale.formatWeekdayRange(getLeaveRange(item)),
+            })}
           </Text>
           <Hint>
             {t(item.includesBookedLeave ? 'planner.daysOffWithBooked' : 'planner.daysOff', {

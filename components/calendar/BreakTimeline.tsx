@@ -30,6 +30,7 @@ export function BreakTimeline({ range, tracks }: Props): ReactNode {
   const axis = { from: months[0].from, to: getMonthRange(range.to).to };
   const percentPerDay = 100 / (countDaysBetween(axis.from, axis.to) + 1);
   const labelInterval = Math.ceil(months.length / MAX_MONTH_LABELS);
+  const labelLength = months.length <= 6 ? 3 : 1;
   const getBarGeometry = ({ from, to }: DateRange): ViewStyle => ({
     left: `${countDaysBetween(axis.from, from) * percentPerDay}%`,
     width: `${(countDaysBetween(from, to) + 1) * percentPerDay}%`,
@@ -69,7 +70,7 @@ export function BreakTimeline({ range, tracks }: Props): ReactNode {
               isCentered={labelInterval === 1}
               style={styles.month}
             >
-              {names.months[getMonth(from) - 1][0]}
+              {names.months[getMonth(from) - 1].slice(0, labelLength)}
             </Text>
           ))}
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-nat
 
 import type { DayMark } from '@/lib/account/dayMarks';
 import { containsDate, type DateRange } from '@/lib/calendar/dateRange';
+import { findRuns, type Run } from '@/lib/calendar/runs';
 
 import { DayCell } from './DayCell';
 import { DAY_METRICS, type DaySize } from './dayMetrics';
@@ -19,18 +20,6 @@ interface Props extends DayInteraction {
   columnCount: number;
   /** The column of the first mark. */
   startColumn?: number;
-}
-
-/** `end` is exclusive. */
-interface Run {
-  start: number;
-  end: number;
-}
-
-function findRuns(flags: readonly boolean[]): Run[] {
-  return flags.flatMap((isSet, start) =>
-    isSet && !flags[start - 1] ? [{ start, end: [...flags, false].indexOf(false, start) }] : [],
-  );
 }
 
 const toPercent = (fraction: number): DimensionValue => `${fraction * 100}%`;

@@ -5,6 +5,7 @@ import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { LIVE_REGION, useAnnouncement } from '@/components/ui/useAnnouncement';
 import { listDayMarks } from '@/lib/account/dayMarks';
 import type { LeaveEntry } from '@/lib/account/leaveEntry';
 import { getMonthRange } from '@/lib/calendar/dateRange';
@@ -39,6 +40,7 @@ export function MonthCalendar({
   const { t, formatMonthYear } = useLocale();
   const source = useAccount();
   const month = getMonthRange(date);
+  useAnnouncement(formatMonthYear(date));
   const marks = listDayMarks(
     { ...source, entries: entries ?? source.entries },
     month,
@@ -54,7 +56,7 @@ export function MonthCalendar({
           isDisabled={month.from <= SUPPORTED_RANGE.from}
           onPress={() => onChangeDate(addMonths(month.from, -1))}
         />
-        <Text variant="heading" aria-live="polite" isCentered style={styles.title}>
+        <Text variant="heading" aria-live={LIVE_REGION} isCentered style={styles.title}>
           {formatMonthYear(date)}
         </Text>
         <IconButton

@@ -4,16 +4,19 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useData } from '@/providers/DataProvider';
 import { useLocale } from '@/providers/LanguageProvider';
+import { useServices } from '@/providers/ServicesProvider';
 import { useToastActions } from '@/providers/ToastProvider';
 import { useAction } from '@/providers/useAction';
 
 export function DeleteAllButton({ label }: { label: string }): ReactNode {
   const { t } = useLocale();
+  const { files } = useServices();
   const { deleteAllData } = useData();
   const { showToast } = useToastActions();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const deleteData = useAction(async () => {
+    await files.deleteCopies?.();
     await deleteAllData();
     showToast({ text: t('deleteAll.done') });
   });

@@ -1,6 +1,8 @@
 import { createCalendarFile, type CalendarEvent } from '@/lib/exchange/calendarFile';
 import type { TextFile } from '@/lib/exchange/files';
+import { useLocale } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
+import { useToastActions } from '@/providers/ToastProvider';
 import { useAction } from '@/providers/useAction';
 
 interface FileExport {
@@ -10,15 +12,18 @@ interface FileExport {
 }
 
 export function useFileExport(): FileExport {
+  const { t } = useLocale();
   const { files, getNow } = useServices();
-  const exportFile = useAction((file: TextFile) => files.shareFile(file), { failure: 'share' });
+  const { showToast } = useToastActions();
+
+  async function shareEvents(name: string, events: readonly CalendarEvent[]): Promise<void> {
+    const text = createCalendarFile(events, getNow().toISOString());
+    await files.shareFile({ name: `langfrei-${name}.ics`, mimeType: 'text/calendar', text });
+    showToast({ text: t('export.calendarHint') });
+  }
+
   return {
-    exportFile,
-    exportEvents: (name, events) =>
-      exportFile({
-        name: `langfrei-${name}.ics`,
-        mimeType: 'text/calendar',
-        text: createCalendarFile(events, getNow().toISOString()),
-      }),
+    exportFile: useAction((file: TextFile) => files.shareFile(file), { failure: 'share' }),
+    exportEvents: useAction(shareEvents, { failure: 'share' }),
   };
 }

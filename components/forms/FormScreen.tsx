@@ -32,14 +32,14 @@ export function FormScreen({
 }: Props): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
   const blockedActionRef = useRef<NavigationAction | null>(null);
   const isFinishedRef = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
     if (isFinishedRef.current) return navigation.dispatch(data.action);
     blockedActionRef.current = data.action;
-    setIsAsking(true);
+    setIsDiscardSheetOpen(true);
   });
 
   const submitForm = useAction(async (operation: 'save' | 'delete') => {
@@ -80,9 +80,9 @@ export function FormScreen({
         text={t('discard.text')}
         confirmLabel={t('discard.confirm')}
         cancelLabel={t('discard.cancel')}
-        isOpen={isAsking}
+        isOpen={isDiscardSheetOpen}
         onConfirm={() => blockedActionRef.current && navigation.dispatch(blockedActionRef.current)}
-        onClose={() => setIsAsking(false)}
+        onClose={() => setIsDiscardSheetOpen(false)}
       />
     </Screen>
   );

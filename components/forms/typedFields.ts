@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { getYear, type IsoDate } from '@/lib/calendar/dates';
 import { isSupportedYear } from '@/lib/calendar/supportedYears';
 import { formatNumericDate } from '@/lib/i18n/formatter';
@@ -34,6 +36,17 @@ export function useDaysField(
   );
 }
 
+/** A required day count that follows `defaultDays` for as long as it holds that default. */
+export function usePrefilledDaysField(defaultDays: number, rules: DaysRules = {}): Field<number> {
+  const field = useDaysField(defaultDays, { isRequired: true, ...rules });
+  const [previousDefault, setPreviousDefault] = useState(defaultDays);
+  if (previousDefault !== defaultDays) {
+    setPreviousDefault(defaultDays);
+    if (field.value === previousDefault) field.setValue(defaultDays);
+  }
+  return field;
+}
+
 /** A required amount in cents that starts empty. */
 export function useMoneyField(limits: Limits): Field<number> {
   const { t, formatMoney } = useLocale();
@@ -52,6 +65,8 @@ export function useDateField(
 ): Field<IsoDate> {
   const { t } = useLocale();
   const today = useToday();
+  // Only leave dates lie near enough to a known date for their year to be inferred.
+  const referenceDate = needsSupportedYear ? (startDate ?? today) : null;
 
   function validateValue(date: IsoDate): string | undefined {
     if (needsSupportedYear && !isSupportedYear(getYear(date))) return t('input.unsupportedYear');
@@ -61,7 +76,7 @@ export function useDateField(
 
   return useField(
     initialValue,
-    { parseText: (text) => parseDate(text, today), formatValue: formatNumericDate },
+    { parseText: (text) => parseDate(text, referenceDate), formatValue: formatNumericDate },
     { ...rules, validateValue },
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { Parsed } from '@/lib/i18n/parse';
+import type { Parsed, ParseProblem } from '@/lib/i18n/parse';
 import { useLocale } from '@/providers/LanguageProvider';
 
 export interface Field<Value> {
@@ -10,6 +10,7 @@ export interface Field<Value> {
   /** Null if the text is empty or invalid. */
   value: Value | null;
   error: string | undefined;
+  problem: ParseProblem | undefined;
   isValid: boolean;
   isDirty: boolean;
 }
@@ -53,6 +54,7 @@ export function useField<Value>(
     value: 'value' in parsed && !error ? parsed.value : null,
     // A required field that starts empty is invalid but not yet the user's mistake.
     error: text === '' && !isDirty ? undefined : error,
+    problem: 'problem' in parsed ? parsed.problem : undefined,
     isValid: !error,
     isDirty,
   };

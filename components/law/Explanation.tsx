@@ -21,6 +21,7 @@ export function Explanation({ title, derivation }: Props): ReactNode {
       <NoticeList notices={derivation.notices} />
       <Heading>{title ?? t('law.howCalculated')}</Heading>
       <StepList steps={derivation.steps} />
+      <Hint>{t('law.abbreviations')}</Hint>
       <Hint>{t('law.collectiveAgreement')}</Hint>
       <Hint>{t('law.collectiveDeviations')}</Hint>
       <Hint>{t('law.notAdvice')}</Hint>

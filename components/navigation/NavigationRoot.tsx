@@ -3,6 +3,7 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
 import { useColors } from '@/providers/ThemeProvider';
+import { useToastActions } from '@/providers/ToastProvider';
 
 // Screens draw their own header. Without `flex: 1`, a card does not scroll in a browser.
 export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
@@ -11,12 +12,18 @@ const Stack = createStackNavigator();
 
 export function NavigationRoot({ children }: PropsWithChildren): ReactNode {
   const { background } = useColors();
+  const { dismissErrorToast } = useToastActions();
   const theme = useMemo(
     (): Theme => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
     [background],
   );
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    // A retry must not outlive the screen on which its action failed.
+    <NavigationContainer
+      onStateChange={dismissErrorToast}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       {children}
     </NavigationContainer>
   );

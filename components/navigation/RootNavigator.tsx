@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 
 import { ConsentScreen } from '@/components/screens/consent/ConsentScreen';
@@ -49,6 +50,7 @@ function CurrentNavigator(): ReactNode {
 
 export function RootNavigator(): ReactNode {
   const { replacementCount } = useData();
+  useEffect(() => hideSplashScreen(), []);
   return (
     // The key resets all screen state after a restore or after deleting all data.
     <ErrorBoundary

@@ -45,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
                 key={route.key}
                 role={TAB_ROLE}
                 aria-selected={isSelected}
-                onPress={() => navigation.navigate(name, route.params)}
+                onPress={() => navigation.navigate(name)}
                 style={[styles.tab, isSelected && styles.selected]}
               >
                 <Icon name={TAB_ICONS[name]} color={color} size={22} />

@@ -13,7 +13,7 @@ export interface PlannerPreset {
 }
 
 export type TabRoutes = {
-  Overview: undefined;
+  Overview: { year?: number } | undefined;
   Holidays: undefined;
   Planner: { preset?: PlannerPreset } | undefined;
   Calculators: undefined;

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import type { FieldTexts } from '@/components/ui/FieldFrame';
 import type { Option } from '@/components/ui/Option';
@@ -20,7 +20,9 @@ export function StateSelect({ value, onChange, ...texts }: Props): ReactNode {
       ),
     [t],
   );
-  const options: Option<StateCode | null>[] = value
+  // The placeholder stays after a choice; removing it would shift the open iOS wheel.
+  const [hasInitialValue] = useState(value !== null);
+  const options: Option<StateCode | null>[] = hasInitialValue
     ? states
     : [{ value: null, label: t('profile.chooseState') }, ...states];
   return (

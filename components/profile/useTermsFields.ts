@@ -4,6 +4,7 @@ import { useDaysField } from '@/components/forms/typedFields';
 import type { Field } from '@/components/forms/useField';
 import type { Terms } from '@/lib/account/profile';
 import type { LocalHolidayName } from '@/lib/calendar/holidayRules';
+import { listLocalHolidayNames } from '@/lib/calendar/holidays';
 import type { StateCode } from '@/lib/calendar/states';
 
 interface Choices {
@@ -16,14 +17,17 @@ export interface TermsFields extends Choices {
   contractDays: Field<number>;
   updateChoices: (choices: Partial<Choices>) => void;
   /** Null while a field is invalid. */
-  terms: Terms | null;
+  terms: Required<Terms> | null;
   isDirty: boolean;
 }
 
 export function useTermsFields(initial: Choices & Pick<Terms, 'contractDays'>): TermsFields {
   const [edits, setEdits] = useState<Partial<Choices>>({});
   const contractDays = useDaysField(initial.contractDays);
-  const { state, workdays, localHolidays } = { ...initial, ...edits };
+  const { state, workdays, localHolidays: tickedNames } = { ...initial, ...edits };
+  const localHolidays = tickedNames.filter(
+    (name) => state && listLocalHolidayNames(state).includes(name),
+  );
   const isValid = state !== null && workdays.length > 0 && contractDays.isValid;
   return {
     state,
@@ -31,7 +35,7 @@ export function useTermsFields(initial: Choices & Pick<Terms, 'contractDays'>): 
     localHolidays,
     contractDays,
     updateChoices: (choices) => setEdits({ ...edits, ...choices }),
-    terms: isValid ? { state, workdays, contractDays: contractDays.value } : null,
+    terms: isValid ? { state, workdays, localHolidays, contractDays: contractDays.value } : null,
     isDirty: contractDays.isDirty || Object.keys(edits).length > 0,
   };
 }

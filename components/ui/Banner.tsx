@@ -51,7 +51,7 @@ export function Banner({
     <View style={[styles.banner, styles[tone]]}>
       <Row gap="md" align="top">
         <Icon name={icon} color={titleColor} />
-        <Column gap="xs" fills {...(isAnnounced && { role: 'alert', 'aria-live': 'polite' })}>
+        <Column gap="xs" fills role={isAnnounced ? 'alert' : undefined}>
           {title ? (
             <Text variant="bodyStrong" color={titleColor}>
               {title}

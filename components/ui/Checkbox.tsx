@@ -15,6 +15,7 @@ interface Props {
   /** Appended to the spoken label where several checkboxes share `label`. */
   context?: string;
   isChecked: boolean;
+  isDisabled?: boolean;
   onChange: (isChecked: boolean) => void;
   role?: 'checkbox' | 'radio';
 }
@@ -26,6 +27,7 @@ export function Checkbox({
   hint,
   context,
   isChecked,
+  isDisabled,
   onChange,
   role = 'checkbox',
 }: Props): ReactNode {
@@ -34,6 +36,7 @@ export function Checkbox({
     <Touchable
       role={role}
       aria-checked={isChecked}
+      disabled={isDisabled}
       aria-label={context && `${label}: ${context}`}
       onPress={() => onChange(!isChecked)}
       style={styles.row}

@@ -6,7 +6,7 @@ import { useAnnouncement } from './useAnnouncement';
 export function ErrorText({ children }: { children: string }): ReactNode {
   useAnnouncement(children);
   return (
-    <Text variant="smallStrong" color="danger" role="alert" aria-live="polite">
+    <Text variant="smallStrong" color="danger" role="alert">
       {children}
     </Text>
   );

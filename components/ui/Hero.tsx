@@ -6,7 +6,7 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { Row } from './Row';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { LIVE_REGION, useAnnouncement } from './useAnnouncement';
 import { useColumnWidth } from './useColumnWidth';
 
 interface Props extends PropsWithChildren {
@@ -48,7 +48,7 @@ export function Hero({
         </Text>
         {actions && <View style={styles.actions}>{actions}</View>}
       </Row>
-      <View aria-live="polite" accessible>
+      <View aria-live={LIVE_REGION} accessible>
         <View style={styles.figure}>
           <Text
             variant="figure"

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -13,11 +14,16 @@ import { MAX_COLUMN_WIDTH, SPACE } from '@/lib/theme/tokens';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { TapGuard } from './TapGuard';
 import { ToastOutlet } from './Toast';
 
 export interface ScreenFrameProps extends ScreenHeaderProps, PropsWithChildren {
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+}
+
+function FocusTapGuard(): ReactNode {
+  return useIsFocused() && <TapGuard />;
 }
 
 /** Owns the safe area, the keyboard, the header, toasts and the footer. `children` must scroll. */
@@ -45,6 +51,7 @@ export function ScreenFrame({ footer, children, ...headerProps }: ScreenFramePro
           </View>
         ) : null}
       </KeyboardAvoidingView>
+      <FocusTapGuard />
     </View>
   );
 }

@@ -16,7 +16,8 @@ interface Props<Value> {
   /** Lays the options out in rows of two. */
   isGrid?: boolean;
   options: readonly Option<Value>[];
-  value: Value;
+  /** Null selects no option. */
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

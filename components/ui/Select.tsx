@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { CONTROL_HEIGHT, FONTS, RADIUS, SPACE, TEXT_VARIANTS } from '@/lib/theme/tokens';
 import { useLocale } from '@/providers/LanguageProvider';
@@ -29,11 +29,6 @@ export function Select<Value>({ options, value, onChange, ...texts }: Props<Valu
   const usesWheel = Platform.OS === 'ios';
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
-  function openWheel(): void {
-    Keyboard.dismiss();
-    setIsWheelOpen(true);
-  }
-
   const picker = (
     <Picker
       accessibilityLabel={texts.label}
@@ -57,7 +52,7 @@ export function Select<Value>({ options, value, onChange, ...texts }: Props<Valu
           <Touchable
             aria-label={texts.label}
             aria-valuetext={selectedLabel}
-            onPress={openWheel}
+            onPress={() => setIsWheelOpen(true)}
             style={styles.wheelButton}
           >
             <Text>{selectedLabel}</Text>

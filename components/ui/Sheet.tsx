@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { createThemedStyles, useColors } from '@/providers/ThemeProvider';
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { TapGuard } from './TapGuard';
 import { Text } from './Text';
 import { ToastOutlet } from './Toast';
 
@@ -19,6 +20,9 @@ interface Props extends PropsWithChildren {
   /** Called after the closing animation. */
   onHidden?: () => void;
 }
+
+/** Longer than on screens, because a sheet may confirm an irreversible action. */
+const TAP_GUARD_MS = 500;
 
 /** A modal bottom sheet. It is the only user of react-native-modal and mounts on first opening. */
 export function Sheet(props: Props): ReactNode {
@@ -41,6 +45,7 @@ function SheetModal({ title, isOpen, onClose, onHidden, children }: Props): Reac
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
+      onModalWillShow={Keyboard.dismiss}
       backdropColor={colors.backdrop}
       deviceWidth={width}
       deviceHeight={height + insets.top + insets.bottom}
@@ -60,9 +65,12 @@ function SheetModal({ title, isOpen, onClose, onHidden, children }: Props): Reac
           </Text>
           <IconButton icon="x" label={t('common.close')} onPress={onClose} />
         </Row>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
         <ToastOutlet isErrorOnly />
       </View>
+      <TapGuard durationMs={TAP_GUARD_MS} />
     </Modal>
   );
 }

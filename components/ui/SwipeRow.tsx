@@ -27,8 +27,8 @@ export function SwipeRow({ onEdit, onDelete, ...rowProps }: Props): ReactNode {
   const [restOffset, setRestOffset] = useState(0);
   const [isMoving, setIsMoving] = useState(false);
 
-  const { gesture, slideTo } = useMemo(() => {
-    const slideTo = (toValue: number): void => {
+  const { gesture, animateToOffset } = useMemo(() => {
+    const animateToOffset = (toValue: number): void => {
       setRestOffset(toValue);
       Animated.timing(translateX, {
         toValue,
@@ -45,13 +45,13 @@ export function SwipeRow({ onEdit, onDelete, ...rowProps }: Props): ReactNode {
         translateX.setValue(Math.max(-ACTIONS_WIDTH, Math.min(0, restOffset + translationX))),
       )
       .onEnd(({ translationX }) =>
-        slideTo(restOffset + translationX < -ACTIONS_WIDTH / 2 ? -ACTIONS_WIDTH : 0),
+        animateToOffset(restOffset + translationX < -ACTIONS_WIDTH / 2 ? -ACTIONS_WIDTH : 0),
       );
-    return { gesture, slideTo };
+    return { gesture, animateToOffset };
   }, [restOffset, translateX]);
 
   function editRow(): void {
-    slideTo(0);
+    animateToOffset(0);
     onEdit();
   }
 
@@ -59,7 +59,7 @@ export function SwipeRow({ onEdit, onDelete, ...rowProps }: Props): ReactNode {
     // A mouse drag ends with a press event, which must not count as a tap.
     if (isMoving) return;
     if (restOffset === 0) onEdit();
-    else slideTo(0);
+    else animateToOffset(0);
   }
 
   return (

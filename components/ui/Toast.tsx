@@ -38,7 +38,7 @@ function Toast({ toast }: { toast: ToastMessage }): ReactNode {
             variant="small"
             color="background"
             role={toast.isError ? 'alert' : 'status'}
-            aria-live="polite"
+
             style={styles.text}
           >
             {toast.text}

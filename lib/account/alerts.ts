@@ -25,6 +25,7 @@ export type AccountAlert =
   | { kind: 'lapsed'; days: number; deadline: IsoDate }
   | { kind: 'overdraft'; days: number }
   | { kind: 'payout'; days: number; endDate: IsoDate }
+  | { kind: 'employmentEnded'; endDate: IsoDate }
   | { kind: 'waitingPeriod'; lastDate: IsoDate }
   | { kind: 'pendingCarry'; days: number }
   | { kind: 'unconfirmed'; entries: LeaveEntry[] };
@@ -67,6 +68,13 @@ const checkPayout: AlertRule = ({ year }, { account, today }) => {
   return days > 0 ? [{ kind: 'payout', days, endDate }] : [];
 };
 
+const checkEmploymentEnded: AlertRule = ({ year }, { account, today }) => {
+  const { endDate } = account.profile;
+  return endDate && endDate < today && year >= getYear(endDate)
+    ? [{ kind: 'employmentEnded', endDate }]
+    : [];
+};
+
 const checkWaitingPeriod: AlertRule = ({ year }, { account, today }) => {
   const { startDate, endDate } = account.profile;
   if (!startDate || (endDate && endDate < today)) return [];
@@ -89,10 +97,11 @@ const checkPendingCarry: AlertRule = ({ year }, { account, ledger, today }) => {
   return days > 0 ? [{ kind: 'pendingCarry', days }] : [];
 };
 
-const checkUnconfirmed: AlertRule = ({ charges }, { today }) => {
-  const entries = charges
-    .filter(({ entry, days }) => entry.status === 'planned' && entry.to < today && days > 0)
-    .map((charge) => charge.entry);
+const checkUnconfirmed: AlertRule = ({ year }, { account, today }) => {
+  const entries = account.entries.filter(
+    ({ status, from, to, days }) =>
+      status === 'planned' && to < today && getYear(from) <= year && days > 0,
+  );
   return entries.length > 0 ? [{ kind: 'unconfirmed', entries }] : [];
 };
 
@@ -101,6 +110,7 @@ const ALERT_RULES = [
   checkCarryExpiry,
   checkYearEnd,
   checkOverdraft,
+  checkEmploymentEnded,
   checkPayout,
   checkUnconfirmed,
   checkLapsed,

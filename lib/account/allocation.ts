@@ -9,11 +9,12 @@ export interface LeaveCredit {
   deadline: IsoDate;
 }
 
-export interface AllocationInput {
+interface AllocationInput {
   /** Sorted by deadline. */
   carried: readonly LeaveCredit[];
   own: LeaveCredit;
-  undatedDays: number;
+  /** Drawn first and regardless of deadlines. Their dates only label `ownDraws`. */
+  undatedDays: readonly DatedDays[];
   /** Sorted by date. */
   datedDays: readonly DatedDays[];
 }
@@ -23,46 +24,55 @@ export interface Allocation {
   carriedBalances: number[];
   /** Negative if the account is overdrawn. */
   ownBalance: number;
-  /** What was drawn from `own`. Undated days have the date `UNDATED`. */
+  /** What was drawn from `own`. */
   ownDraws: DatedDays[];
 }
 
-/** Sorts before every `IsoDate`, so that no deadline has passed for undated days. */
-const UNDATED = '';
+/** Reduces `credits` in order by up to `days` and returns the days that they did not cover. */
+function drawFromCredits(credits: readonly LeaveCredit[], days: number): number {
+  let uncoveredDays = days;
+  for (const credit of credits) {
+    const drawnDays = Math.min(uncoveredDays, credit.days);
+    credit.days -= drawnDays;
+    uncoveredDays -= drawnDays;
+  }
+  return uncoveredDays;
+}
 
-/** Draws each leave day from the valid credit that lapses first; undated days use carried days first. */
-export function allocateLeave(input: AllocationInput): Allocation {
+/** Draws each leave day from the valid credit that lapses first. */
+export function allocateLeave({
+  own,
+  undatedDays,
+  datedDays,
+  ...input
+}: AllocationInput): Allocation {
   const carried = input.carried.map((credit) => ({ ...credit }));
-  const own = { ...input.own, days: Math.max(0, input.own.days) };
+  const earlierCredits = carried.filter(({ deadline }) => deadline <= own.deadline);
+  const laterCredits = carried.filter(({ deadline }) => deadline > own.deadline);
   const ownDraws: DatedDays[] = [];
+  // An adjustment that exceeds the entitlement reduces the carried days.
+  let ownBalance = own.days >= 0 ? own.days : -drawFromCredits(carried, -own.days);
 
-  function drawDays({ date, days }: DatedDays, credits: readonly LeaveCredit[]): void {
-    const ownBefore = own.days;
-    let uncovered = days;
-    for (const credit of credits) {
-      if (credit.deadline < date || credit.days <= 0) continue;
-      const drawn = Math.min(uncovered, credit.days);
-      credit.days -= drawn;
-      uncovered -= drawn;
-    }
-    own.days -= uncovered;
-    if (own.days < ownBefore) ownDraws.push({ date, days: ownBefore - own.days });
+  function drawFromOwn(date: IsoDate, days: number): void {
+    ownBalance -= days;
+    ownDraws.push({ date, days });
   }
 
-  // An adjustment that exceeds the entitlement reduces the carried days.
-  const deficit = own.days - input.own.days;
-  drawDays({ date: UNDATED, days: input.undatedDays + deficit }, [...carried, own]);
+  for (const { date, days } of undatedDays) drawFromOwn(date, drawFromCredits(carried, days));
 
-  const byDeadline = [
-    ...carried.filter((credit) => credit.deadline <= own.deadline),
-    own,
-    ...carried.filter((credit) => credit.deadline > own.deadline),
-  ];
-  for (const dated of input.datedDays) drawDays(dated, byDeadline);
+  for (const { date, days } of datedDays) {
+    const uncoveredDays = drawFromCredits(
+      earlierCredits.filter(({ deadline }) => deadline >= date),
+      days,
+    );
+    const ownDays = Math.min(uncoveredDays, Math.max(0, ownBalance));
+    const overdraftDays = drawFromCredits(laterCredits, uncoveredDays - ownDays);
+    drawFromOwn(date, ownDays + overdraftDays);
+  }
 
   return {
     carriedBalances: carried.map((credit) => roundToHundredths(credit.days)),
-    ownBalance: roundToHundredths(own.days),
+    ownBalance: roundToHundredths(ownBalance),
     ownDraws,
   };
 }

@@ -41,21 +41,29 @@ function mergeByDeadline(credits: readonly LeaveCredit[]): LeaveCredit[] {
     .filter((credit) => credit.days > 0);
 }
 
-/** The days carried into `typed.year`, sorted by deadline. A typed total replaces `previous`. */
+/** The days carried into `typed.year`, sorted by deadline. A typed total replaces the sum of `previous`. */
 export function listCarriedCredits(
   previous: YearEndBalance,
   typed: LeaveYear,
   entries: readonly LeaveSpan[],
 ): LeaveCredit[] {
-  const deadline = getCarryDeadline(typed, entries);
-  if (typed.carriedOver !== null) return mergeByDeadline([{ days: typed.carriedOver, deadline }]);
-
-  // A typed deadline can extend an older credit but never shortens it.
-  const olderCredits = previous.olderCredits.map((credit) => ({
-    days: credit.days,
-    deadline: getLaterDate(credit.deadline, typed.carryExpiry ?? credit.deadline),
-  }));
-  return mergeByDeadline([...olderCredits, { days: previous.ownDays, deadline }]);
+  const { ownDays, olderCredits } = previous;
+  let unassignedDays =
+    typed.carriedOver ?? sumDays([ownDays, ...olderCredits.map(({ days }) => days)]);
+  const credits: LeaveCredit[] = [];
+  for (const older of olderCredits) {
+    const days = Math.min(older.days, unassignedDays);
+    // A typed deadline can extend an older credit but never shortens it.
+    credits.push({
+      days,
+      deadline: getLaterDate(older.deadline, typed.carryExpiry ?? older.deadline),
+    });
+    unassignedDays -= days;
+  }
+  return mergeByDeadline([
+    ...credits,
+    { days: unassignedDays, deadline: getCarryDeadline(typed, entries) },
+  ]);
 }
 
 export function getCarryStatus(

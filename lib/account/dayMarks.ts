@@ -28,9 +28,13 @@ export interface DayMarkSource {
   today: IsoDate;
 }
 
-type DayUse = Pick<DayMark, 'kind' | 'isHalf' | 'isOff' | 'entry'>;
+type DayClassification = Pick<DayMark, 'kind' | 'isHalf' | 'isOff' | 'entry'>;
 
-function getDayUse(day: CalendarDay, entry: LeaveEntry | undefined, isSuggested: boolean): DayUse {
+function classifyDay(
+  day: CalendarDay,
+  entry: LeaveEntry | undefined,
+  isSuggested: boolean,
+): DayClassification {
   if (day.cost === 0)
     return { kind: day.holiday ? 'holiday' : 'dayOff', isHalf: false, isOff: true, entry };
   if (entry) {
@@ -53,8 +57,8 @@ export function listDayMarks(
   const entries = source.entries.filter((entry) => hasOverlap(entry, paddedRange));
   const schoolHolidays = getSchoolHolidays(source.schoolState, range);
   const days = source.calendar.getDays(paddedRange);
-  const uses = days.map((day) =>
-    getDayUse(
+  const classifications = days.map((day) =>
+    classifyDay(
       day,
       entries.find((entry) => containsDate(entry, day.date)),
       suggestedDates.includes(day.date),
@@ -62,10 +66,10 @@ export function listDayMarks(
   );
 
   return days.slice(1, -1).map((day, index) => ({
-    ...uses[index + 1],
+    ...classifications[index + 1],
     day,
-    isPreviousOff: uses[index].isOff,
-    isNextOff: uses[index + 2].isOff,
+    isPreviousOff: classifications[index].isOff,
+    isNextOff: classifications[index + 2].isOff,
     isSchoolHoliday: schoolHolidays.some((period) => containsDate(period, day.date)),
     isToday: day.date === source.today,
   }));

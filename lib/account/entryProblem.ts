@@ -1,5 +1,5 @@
 import type { LeaveEntry } from './leaveEntry';
-import { containsRange, hasOverlap } from '../calendar/dateRange';
+import { hasOverlap } from '../calendar/dateRange';
 import type { WorkCalendar } from '../calendar/workCalendar';
 
 export type EntryProblem =
@@ -15,7 +15,7 @@ export function findEntryProblem(
   const conflict = entries.find((other) => other.id !== entry.id && hasOverlap(other, entry));
   if (conflict) return { id: 'overlap', conflict };
   if (calendar.getDays(entry).every((day) => day.cost === 0)) return { id: 'noWorkingDays' };
-  if (!entry.sick.every((range) => containsRange(entry, range))) return { id: 'sickOutsideLeave' };
+  if (!entry.sick.every((range) => hasOverlap(entry, range))) return { id: 'sickOutsideLeave' };
   return null;
 }
 

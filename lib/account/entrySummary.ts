@@ -1,5 +1,4 @@
 import {
-  countChargedDays,
   countChargedDaysByYear,
   getRequestedCost,
   isSickDate,
@@ -10,7 +9,6 @@ import type { CalendarDay, WorkCalendar } from '../calendar/workCalendar';
 import { sumDays } from '../law/rounding';
 
 export interface EntrySummary {
-  days: number;
   costsByYear: YearCost[];
   /** Scheduled days that cost less than 1: holidays, eves and own days off. */
   reducedDays: CalendarDay[];
@@ -24,7 +22,6 @@ export function summarizeEntry(calendar: WorkCalendar, span: LeaveSpan): EntrySu
   const sumRequested = (predicate: (day: CalendarDay) => boolean): number =>
     sumDays(days.filter(predicate).map((day) => getRequestedCost(span, day)));
   return {
-    days: countChargedDays(calendar, span),
     costsByYear: countChargedDaysByYear(calendar, [span]),
     reducedDays: days.filter((day) => day.isScheduled && day.cost < 1),
     sickDays: sumRequested((day) => day.isEmployed && isSickDate(span, day.date)),

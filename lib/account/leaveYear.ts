@@ -16,6 +16,8 @@ export const leaveYearSchema = v.object({
   carriedOver: v.nullable(dayCountSchema),
   carryExpiry: v.nullable(v.union([dateSchema, v.literal(NO_DEADLINE)])),
   usedBefore: dayCountSchema,
+  /** The part of `usedBefore` that was taken after a change of the working week. */
+  usedAfterChange: v.optional(dayCountSchema, 0),
   adjustment: v.pipe(v.number(), v.minValue(-DAY_LIMITS.max), v.maxValue(DAY_LIMITS.max)),
   adjustmentNote: noteSchema,
 });
@@ -34,6 +36,7 @@ export function getLeaveYear(years: readonly LeaveYear[], year: number): LeaveYe
     carriedOver: null,
     carryExpiry: null,
     usedBefore: 0,
+    usedAfterChange: 0,
     adjustment: 0,
     adjustmentNote: '',
     ...years.find((record) => record.year === year),

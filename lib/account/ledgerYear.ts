@@ -9,9 +9,11 @@ import {
 import { listCharges, type Charge, type DatedDays } from './charges';
 import { getLeaveYear, getStatutoryDeadline, type LeaveYear } from './leaveYear';
 import { getProRataInput } from './proRataInput';
+import { containsDate, type DateRange } from '../calendar/dateRange';
 import type { IsoDate } from '../calendar/dates';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { calculateProRata, type ProRata } from '../law/proRata';
+import { getEmployedRange } from '../law/proRataCase';
 import { roundToHundredths, sumDays } from '../law/rounding';
 import { revalueDaysTakenAhead } from '../law/takenAhead';
 
@@ -49,11 +51,22 @@ export interface LedgerContext {
 }
 
 function sumDrawsByPeriod({ periods }: ProRata, draws: readonly DatedDays[]): number[] {
-  const sumUpTo = (date: IsoDate): number =>
-    sumDays(draws.filter((draw) => draw.date <= date).map((draw) => draw.days));
-  return periods.map(
-    (period, index) => sumUpTo(period.to) - (index > 0 ? sumUpTo(periods[index - 1].to) : 0),
+  return periods.map((period) =>
+    sumDays(draws.filter(({ date }) => containsDate(period, date)).map(({ days }) => days)),
   );
+}
+
+/** Assigns the undated days to the first and the last period of the year. */
+function listUndatedDays(
+  { usedBefore, usedAfterChange }: LeaveYear,
+  employed: DateRange,
+): DatedDays[] {
+  const totalDays = roundToHundredths(usedBefore);
+  const laterDays = Math.min(usedAfterChange, totalDays);
+  return [
+    { date: employed.from, days: totalDays - laterDays },
+    { date: employed.to, days: laterDays },
+  ];
 }
 
 export function calculateLedgerYear(
@@ -64,27 +77,27 @@ export function calculateLedgerYear(
   const { profile, entries } = account;
   const typed = getLeaveYear(account.years, year);
   const adjustment = roundToHundredths(typed.adjustment);
-  const undatedDays = roundToHundredths(typed.usedBefore);
+  const proRataInput = getProRataInput(profile, year);
+  const undatedDays = listUndatedDays(typed, getEmployedRange(proRataInput));
   const charges = listCharges(calendar, entries, year);
   const datedDays = charges.flatMap((charge) => charge.chargedDates);
-  const credits = listCarriedCredits(
-    previous,
-    typed,
-    charges.map((charge) => charge.entry),
-  );
+  const credits = listCarriedCredits(previous, typed, entries);
 
-  const allocateWith = (entitlement: number): Allocation => {
+  const allocateEntitlement = (entitlement: number): Allocation => {
     const own = { days: entitlement + adjustment, deadline: getStatutoryDeadline(year + 1) };
     return allocateLeave({ carried: credits, own, undatedDays, datedDays });
   };
 
-  const earned = calculateProRata(getProRataInput(profile, year));
+  const earned = calculateProRata(proRataInput);
   const derivation =
     earned.periods.length > 1
-      ? revalueDaysTakenAhead(earned, sumDrawsByPeriod(earned, allocateWith(earned.value).ownDraws))
+      ? revalueDaysTakenAhead(
+          earned,
+          sumDrawsByPeriod(earned, allocateEntitlement(earned.value).ownDraws),
+        )
       : earned;
   const entitlement = roundToHundredths(typed.entitlement ?? derivation.value);
-  const { carriedBalances, ownBalance } = allocateWith(entitlement);
+  const { carriedBalances, ownBalance } = allocateEntitlement(entitlement);
   const carried = credits.map((credit, index) => ({
     ...credit,
     unused: carriedBalances[index],
@@ -99,7 +112,7 @@ export function calculateLedgerYear(
     );
 
   const carriedOver = sumDays(credits.map((credit) => credit.days));
-  const taken = sumDays([undatedDays, sumCharges(true)]);
+  const taken = sumDays([typed.usedBefore, sumCharges(true)]);
   const planned = sumCharges(false);
   const lapsed = sumUnused('lapsed');
   const atRisk = sumUnused('expiring');

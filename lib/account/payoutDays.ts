@@ -5,6 +5,7 @@ import { getNearestSupportedYear } from '../calendar/supportedYears';
 import { sumDays } from '../law/rounding';
 
 export interface PayoutDays {
+  date: IsoDate;
   remainingDays: number;
   plannedDays: number;
   lapsedDays: number;
@@ -16,6 +17,7 @@ export function getPayoutDays(account: Account, today: IsoDate): PayoutDays {
   const ledger = calculateLedger(account, getLaterDate(lastDate, today));
   const { remaining, planned } = getLedgerYear(ledger, getNearestSupportedYear(lastDate));
   return {
+    date: lastDate,
     remainingDays: Math.max(0, remaining),
     // Planned days beyond the entitlement are no claim.
     plannedDays: Math.max(0, sumDays([planned, Math.min(0, remaining)])),

@@ -15,6 +15,7 @@ export const dayCountSchema = v.pipe(
 );
 
 const dayCostSchema = v.picklist([0, 0.5, 1]);
+const localHolidaysSchema = v.array(v.picklist(LOCAL_HOLIDAY_NAMES));
 
 const termsSchema = v.object({
   state: v.picklist(STATE_CODES),
@@ -24,6 +25,7 @@ const termsSchema = v.object({
     v.check((workdays) => new Set(workdays).size === workdays.length, 'Expected unique workdays'),
   ),
   contractDays: v.nullable(dayCountSchema),
+  localHolidays: v.optional(localHolidaysSchema),
 });
 
 function isStrictlyAscending(changes: { from: IsoDate }[]): boolean {
@@ -43,7 +45,7 @@ export const profileSchema = v.pipe(
     changes: v.array(v.object({ from: dateSchema, ...termsSchema.entries })),
     christmasEve: dayCostSchema,
     newYearsEve: dayCostSchema,
-    localHolidays: v.array(v.picklist(LOCAL_HOLIDAY_NAMES)),
+    localHolidays: localHolidaysSchema,
     ownDaysOff: v.array(
       v.object({
         date: dateSchema,

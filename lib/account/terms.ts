@@ -4,17 +4,26 @@ import type { IsoDate } from '../calendar/dates';
 import { findChangeInForce } from '../calendar/workPattern';
 import { convertDays } from '../law/partTime';
 
-export function getTermsOn(profile: Profile, date: IsoDate): Terms {
-  const { state, workdays, contractDays } = findChangeInForce(profile.changes, date) ?? profile;
-  return { state, workdays, contractDays };
+export function getTermsOn(profile: Profile, date: IsoDate): Required<Terms> {
+  const {
+    state,
+    workdays,
+    contractDays,
+    localHolidays = profile.localHolidays,
+  } = findChangeInForce(profile.changes, date) ?? profile;
+  return { state, workdays, contractDays, localHolidays };
 }
 
-export function hasSameTerms(a: Terms, b: Terms): boolean {
+function hasSameElements<Item>(a: readonly Item[], b: readonly Item[]): boolean {
+  return a.length === b.length && a.every((item) => b.includes(item));
+}
+
+export function hasSameTerms(a: Required<Terms>, b: Required<Terms>): boolean {
   return (
     a.state === b.state &&
     a.contractDays === b.contractDays &&
-    a.workdays.length === b.workdays.length &&
-    a.workdays.every((weekday) => b.workdays.includes(weekday))
+    hasSameElements(a.workdays, b.workdays) &&
+    hasSameElements(a.localHolidays, b.localHolidays)
   );
 }
 

@@ -47,6 +47,10 @@ export function containsRange(outer: DateRange, inner: DateRange): boolean {
   return containsDate(outer, inner.from) && containsDate(outer, inner.to);
 }
 
+export function isSameRange(a: DateRange, b: DateRange): boolean {
+  return a.from === b.from && a.to === b.to;
+}
+
 export function hasOverlap(a: DateRange, b: DateRange): boolean {
   return a.from <= b.to && b.from <= a.to;
 }

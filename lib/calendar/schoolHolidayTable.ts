@@ -36,10 +36,10 @@ export const SCHOOL_HOLIDAY_TABLE: Record<StateCode, StateTable> = {
   },
   'DE-BY': {
     2025: { christmas: '12-22/01-05' },
-    2026: { winter: '02-16/02-20', easter: '03-30/04-10', whitsun: '05-26/06-05', summer: '08-03/09-14', autumn: '11-02/11-06', christmas: '12-24/01-08' },
-    2027: { winter: '02-08/02-12', easter: '03-22/04-02', whitsun: '05-18/05-28', summer: '08-02/09-13', autumn: '11-02/11-05', christmas: '12-24/01-07' },
-    2028: { winter: '02-28/03-03', easter: '04-10/04-21', whitsun: '06-06/06-16', summer: '07-31/09-11', autumn: '10-30/11-03', christmas: '12-23/01-05' },
-    2029: { winter: '02-12/02-16', easter: '03-26/04-06', whitsun: '05-22/06-01', summer: '07-30/09-10', autumn: '10-29/11-02', christmas: '12-24/01-04' },
+    2026: { spring: '02-16/02-20', easter: '03-30/04-10', whitsun: '05-26/06-05', summer: '08-03/09-14', autumn: '11-02/11-06', christmas: '12-24/01-08' },
+    2027: { spring: '02-08/02-12', easter: '03-22/04-02', whitsun: '05-18/05-28', summer: '08-02/09-13', autumn: '11-02/11-05', christmas: '12-24/01-07' },
+    2028: { spring: '02-28/03-03', easter: '04-10/04-21', whitsun: '06-06/06-16', summer: '07-31/09-11', autumn: '10-30/11-03', christmas: '12-23/01-05' },
+    2029: { spring: '02-12/02-16', easter: '03-26/04-06', whitsun: '05-22/06-01', summer: '07-30/09-10', autumn: '10-29/11-02', christmas: '12-24/01-04' },
     2030: { spring: '03-04/03-08', easter: '04-15/04-26', whitsun: '06-11/06-21', summer: '07-29/09-09' },
   },
   'DE-HB': {

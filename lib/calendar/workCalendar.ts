@@ -50,12 +50,11 @@ function getWorkTerms(pattern: WorkPattern, date: IsoDate): WorkTerms {
   return (pattern.changes && findChangeInForce(pattern.changes, date)) ?? pattern;
 }
 
-/** A holiday counts only if its state is the workplace's state on that date. */
+/** A holiday counts only if the terms that grant it are in force on its date. */
 function mapHolidaysByDate(pattern: WorkPattern, year: number): Map<IsoDate, Holiday> {
-  const states = new Set([pattern, ...(pattern.changes ?? [])].map((terms) => terms.state));
-  const holidays = [...states].flatMap((state) =>
-    getHolidays(state, year, pattern.localHolidays).filter(
-      (holiday) => getWorkTerms(pattern, holiday.date).state === state,
+  const holidays = [pattern, ...(pattern.changes ?? [])].flatMap((terms) =>
+    getHolidays(terms.state, year, terms.localHolidays ?? pattern.localHolidays).filter(
+      (holiday) => getWorkTerms(pattern, holiday.date) === terms,
     ),
   );
   return new Map(holidays.map((holiday) => [holiday.date, holiday]));

@@ -11,14 +11,15 @@ export interface WorkTerms {
   state: StateCode;
   /** Weekday numbers; Sunday is 0. */
   workdays: readonly number[];
+  /** A change without this field uses the pattern's own list. */
+  localHolidays?: readonly LocalHolidayName[];
 }
 
-/** `state` and `workdays` apply before the first element of `changes`, which is sorted by `from`. */
+/** Its own terms apply before the first element of `changes`, which is sorted by `from`. */
 export interface WorkPattern extends WorkTerms {
   changes?: readonly (WorkTerms & { from: IsoDate })[];
   christmasEve?: DayCost;
   newYearsEve?: DayCost;
-  localHolidays?: readonly LocalHolidayName[];
   ownDaysOff?: readonly { date: IsoDate; name: string }[];
   startDate?: IsoDate | null;
   endDate?: IsoDate | null;

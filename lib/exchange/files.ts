@@ -16,4 +16,6 @@ export interface FileService {
   shareText(text: string): Promise<'shared' | 'copied'>;
   /** Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
+  /** Deletes the temporary copies of shared and picked files, on platforms that make them. */
+  deleteCopies?(): Promise<void>;
 }

@@ -48,10 +48,12 @@ export function createLeaveRequest(
 export function createCarryRequest(
   locale: Locale,
   { days, deadline, isJoiner }: CarryRequest,
+  reason = '',
 ): string {
   const year = getYear(deadline);
   const values = { days, year, nextYear: year + 1, newDeadline: getStatutoryDeadline(year + 1) };
   return composeLetter(locale, [
     locale.t(isJoiner ? 'letters.joinerCarryRequest' : 'letters.carryRequest', values),
+    ...(reason ? [locale.t('letters.reason', { reason })] : []),
   ]);
 }

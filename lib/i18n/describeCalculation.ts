@@ -9,7 +9,7 @@ import type { LeaveClaim, Notice, Step } from '../law/derivation';
 
 /** The statutory figure beside the contractual one. */
 export function describeClaim({ t }: Locale, { value, statutory }: LeaveClaim): string {
-  return value > statutory
+  return value !== statutory
     ? t('calculators.aboveMinimum', { value, statutory })
     : t('profile.statutoryMinimum');
 }

@@ -31,6 +31,8 @@ export interface Formatter {
   formatMonthYear: (date: IsoDate) => string;
   /** 6–9 May 2027, 28 Dec 2026 – 5 Jan 2027 */
   formatRange: (range: DateRange) => string;
+  /** Sat 13 Feb – Tue 16 Feb 2027 */
+  formatWeekdayRange: (range: DateRange) => string;
   names: (typeof DATE_NAMES)[Language];
 }
 
@@ -62,6 +64,11 @@ function createFormatter(language: Language): Formatter {
   const formatWeekdayDayMonth = (date: IsoDate): string =>
     `${names.weekdays[getWeekday(date)]}${weekdaySuffix} ${formatDayMonth(date)}`;
 
+  const formatShortDayMonth = (date: IsoDate): string =>
+    `${names.shortWeekdays[getWeekday(date)]}${weekdaySuffix} ${formatDayShortMonth(date)}`;
+  const formatShortDate = (date: IsoDate): string =>
+    `${formatShortDayMonth(date)} ${getYear(date)}`;
+
   function formatRange({ from, to }: DateRange): string {
     if (from === to) return formatDate(from);
     const end = `${formatDayShortMonth(to)} ${getYear(to)}`;
@@ -87,8 +94,9 @@ function createFormatter(language: Language): Formatter {
     formatDate,
     formatWeekdayDayMonth,
     formatFullDate: (date) => `${formatWeekdayDayMonth(date)} ${getYear(date)}`,
-    formatShortDate: (date) =>
-      `${names.shortWeekdays[getWeekday(date)]}${weekdaySuffix} ${formatDayShortMonth(date)} ${getYear(date)}`,
+    formatShortDate,
+    formatWeekdayRange: ({ from, to }) =>
+      from === to ? formatShortDate(to) : `${formatShortDayMonth(from)} – ${formatShortDate(to)}`,
     formatMonthYear: (date) => `${names.months[getMonth(date) - 1]} ${getYear(date)}`,
     formatRange,
     names,

@@ -1,8 +1,14 @@
 import { DATE_NAMES } from './dateNames';
-import { buildDate, getYear, isValidDate, type IsoDate } from '../calendar/dates';
+import { addMonths, buildDate, getYear, isValidDate, type IsoDate } from '../calendar/dates';
 
 export type ParseProblem =
-  'notANumber' | 'negative' | 'tooManyDecimals' | 'notADate' | 'noSuchDate' | 'ambiguousDate';
+  | 'notANumber'
+  | 'negative'
+  | 'tooManyDecimals'
+  | 'notADate'
+  | 'missingYear'
+  | 'noSuchDate'
+  | 'ambiguousDate';
 
 /** A null value means that the text is empty. */
 export type Parsed<Value> = { value: Value | null } | { problem: ParseProblem };
@@ -10,6 +16,7 @@ export type Parsed<Value> = { value: Value | null } | { problem: ParseProblem };
 const MINUS_SIGN = /^[-−–]/;
 const LEADING_WEEKDAY = /^(mo|di|mi|do|fr|sa|so|tu|we|th|su)[a-z]*[., ]+(?=\w)/;
 const LAST_TWO_DIGIT_YEAR_IN_2000S = 30;
+const YEAR_LOOKAHEAD_MONTHS = 6;
 
 // The whole euros are ungrouped, or grouped by a separator that differs from the decimal one.
 const MONEY_PATTERNS = [
@@ -47,11 +54,19 @@ export function parseDays(text: string): Parsed<number> {
 function findMonth(name: string): number {
   const prefix = name.replace(/^(maerz|marz|mrz)$/, 'märz');
   const months = [...DATE_NAMES.de.months, ...DATE_NAMES.en.months];
-  return (months.findIndex((month) => month.toLowerCase().startsWith(prefix)) % 12) + 1;
+  const index = months.findIndex((month) => month.toLowerCase().startsWith(prefix));
+  return index === -1 ? 0 : (index % 12) + 1;
 }
 
-function expandYear(digits: string | undefined, today: IsoDate): number {
-  if (!digits) return getYear(today);
+/** The year of `today`, or the next one if the date is then near: "5.1." typed in November. */
+function inferYear(month: number, day: number, today: IsoDate): number {
+  const nextYear = getYear(today) + 1;
+  return buildDate(nextYear, month, day) <= addMonths(today, YEAR_LOOKAHEAD_MONTHS)
+    ? nextYear
+    : getYear(today);
+}
+
+function expandYear(digits: string): number {
   const year = Number(digits);
   if (digits.length === 4) return year;
   return year + (year <= LAST_TWO_DIGIT_YEAR_IN_2000S ? 2000 : 1900);
@@ -72,8 +87,8 @@ function splitDate(text: string): (string | undefined)[] | undefined {
   return dayFirst?.slice(1);
 }
 
-/** A day-first date. Without a year it lies in the year of `today`. */
-export function parseDate(text: string, today: IsoDate): Parsed<IsoDate> {
+/** A day-first date. A missing year is inferred from `today`, or is a problem if that is null. */
+export function parseDate(text: string, today: IsoDate | null): Parsed<IsoDate> {
   const normalized = text
     .trim()
     .toLowerCase()
@@ -87,7 +102,11 @@ export function parseDate(text: string, today: IsoDate): Parsed<IsoDate> {
   if (!dayText || !monthText) return { problem: 'notADate' };
   const day = Number(dayText);
   const month = /\d/.test(monthText) ? Number(monthText) : findMonth(monthText);
-  const date = buildDate(expandYear(yearText, today), month, day);
+  const inferredYear = today ? inferYear(month, day, today) : null;
+  const year = yearText ? expandYear(yearText) : inferredYear;
+  if (year === null) return { problem: 'missingYear' };
+
+  const date = buildDate(year, month, day);
   if (!isValidDate(date)) return { problem: 'noSuchDate' };
   if (normalized.startsWith(`${dayText}/`) && day <= 12 && day !== month)
     return { problem: 'ambiguousDate' };

@@ -18,7 +18,6 @@ export const CITATIONS = {
   burlg5_1c: { label: '§ 5 Abs. 1 c BUrlG', url: `${STATUTES_URL}/burlg/__5.html` },
   burlg5_2: { label: '§ 5 Abs. 2 BUrlG', url: `${STATUTES_URL}/burlg/__5.html` },
   burlg6: { label: '§ 6 BUrlG', url: `${STATUTES_URL}/burlg/__6.html` },
-  burlg7_3: { label: '§ 7 Abs. 3 BUrlG', url: `${STATUTES_URL}/burlg/__7.html` },
   burlg7_4: { label: '§ 7 Abs. 4 BUrlG', url: `${STATUTES_URL}/burlg/__7.html` },
   burlg11: { label: '§ 11 BUrlG', url: `${STATUTES_URL}/burlg/__11.html` },
   burlg13: { label: '§ 13 BUrlG', url: `${STATUTES_URL}/burlg/__13.html` },

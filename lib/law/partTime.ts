@@ -1,9 +1,9 @@
 import { createStep, type Derivation } from './derivation';
-import { countWeightedMonths } from './periods';
 import { roundToHundredths } from './rounding';
 import { convertDaysTakenAhead } from './takenAhead';
 import { convertToWeek } from './weekConversion';
-import { getYearRange, type DateRange } from '../calendar/dateRange';
+import { calculatePeriodShare } from './weightedLeave';
+import { getYearRange } from '../calendar/dateRange';
 import { addDays, getYear, type IsoDate } from '../calendar/dates';
 
 export interface ConversionInput {
@@ -48,26 +48,12 @@ function convertUnearned(input: ConversionInput): Conversion {
   return { value: result, steps, notices: [], earnedBefore: earned };
 }
 
-function calculateShare(days: number, range: DateRange): Derivation {
-  if (range.from > range.to) return { value: 0, steps: [], notices: [] };
-  const months = countWeightedMonths(range);
-  const result = (days * months) / 12;
-  const step = createStep('periodShare', 'bag406_17', {
-    ...range,
-    days,
-    months,
-    totalMonths: 12,
-    result,
-  });
-  return { value: result, steps: [step], notices: [] };
-}
-
 function convertFromDate(input: ConversionInput, changeDate: IsoDate): Conversion {
   const { days, takenBefore: taken = 0 } = input;
   const year = getYearRange(getYear(changeDate));
   const annual = convertAll(days, input);
-  const before = calculateShare(days, { from: year.from, to: addDays(changeDate, -1) });
-  const after = calculateShare(annual.value, { from: changeDate, to: year.to });
+  const before = calculatePeriodShare(days, { from: year.from, to: addDays(changeDate, -1) });
+  const after = calculatePeriodShare(annual.value, { from: changeDate, to: year.to });
   const steps = [...annual.steps, ...before.steps, ...after.steps];
 
   if (taken <= roundToHundredths(before.value)) {
@@ -88,7 +74,7 @@ function convertFromDate(input: ConversionInput, changeDate: IsoDate): Conversio
   const result = after.value - ahead.value;
   steps.push(
     ...ahead.steps,
-    createStep('takenAheadDeducted', 'bag406_17', {
+    createStep('takenAheadDeducted', 'burlg3', {
       days: after.value,
       converted: ahead.value,
       result,

@@ -11,7 +11,12 @@ import {
 } from './proRataCase';
 import { roundClaim } from './rounding';
 import { applyStatutoryTwelfths, applyTwelfthsClause } from './twelfths';
-import { calculateWeightedLeave, type TermsChange, type WeightedLeave } from './weightedLeave';
+import {
+  calculateWeightedLeave,
+  getRecentDaysPerWeek,
+  type TermsChange,
+  type WeightedLeave,
+} from './weightedLeave';
 import { getYearRange, type DateRange } from '../calendar/dateRange';
 import { getYear } from '../calendar/dates';
 
@@ -112,9 +117,14 @@ export function calculateProRata(input: ProRataInput): ProRata {
   const claim = calculateClaim(input, proRataCase);
   if (proRataCase === 'notEmployed') return { ...claim, proRataCase };
 
-  const { daysPerWeek } = claim.periods[claim.periods.length - 1];
+  const disabilityMonths = countPartYearDisabilityMonths(input);
+  const daysPerWeek = getRecentDaysPerWeek(
+    claim.periods,
+    getEmployedRange(input).to,
+    disabilityMonths,
+  );
   return roundClaim({
-    ...addPartYearDisabilityLeave(claim, daysPerWeek, countPartYearDisabilityMonths(input)),
+    ...addPartYearDisabilityLeave(claim, daysPerWeek, disabilityMonths),
     notices: [...claim.notices, ...listEmploymentNotices(input)],
     proRataCase,
   });

@@ -13,14 +13,14 @@ export function convertDaysTakenAhead(
   return {
     value: result,
     steps: [
-      createStep('takenAheadConverted', 'bag406_17', {
+      createStep('takenAheadConverted', 'burlg3', {
         days,
         oldDaysPerWeek,
         newDaysPerWeek,
         result,
       }),
     ],
-    notices: [createNotice('takenAheadUnsettled', 'bag406_17')],
+    notices: [createNotice('takenAheadUnsettled', 'burlg3')],
   };
 }
 
@@ -45,7 +45,7 @@ export function revalueDaysTakenAhead<Claim extends WeightedLeave>(
     const converted = convertDaysTakenAhead(ahead, period.daysPerWeek, newDaysPerWeek);
     const result = value + ahead - converted.value;
     const values = { days: value, ahead, converted: converted.value, result };
-    steps.push(...converted.steps, createStep('takenAheadRevalued', 'bag406_17', values));
+    steps.push(...converted.steps, createStep('takenAheadRevalued', 'burlg3', values));
     notices = [...claim.notices, ...converted.notices];
     value = result;
     balance = -converted.value;

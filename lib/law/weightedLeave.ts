@@ -1,8 +1,8 @@
 import { calculateAnnualLeave, type LeaveTerms } from './annualLeave';
-import { createStep, type LeaveClaim } from './derivation';
+import { createStep, type Derivation, type LeaveClaim } from './derivation';
 import { countWeightedMonths } from './periods';
-import type { DateRange } from '../calendar/dateRange';
-import { addDays, type IsoDate } from '../calendar/dates';
+import { intersectRanges, type DateRange } from '../calendar/dateRange';
+import { addDays, addMonths, type IsoDate } from '../calendar/dates';
 
 export interface TermsChange {
   from: IsoDate;
@@ -18,6 +18,35 @@ export interface LeavePeriod extends DateRange {
 
 export interface WeightedLeave extends LeaveClaim {
   periods: LeavePeriod[];
+}
+
+/** The average working week over the `monthCount` months that end on `lastDate`. */
+export function getRecentDaysPerWeek(
+  periods: readonly LeavePeriod[],
+  lastDate: IsoDate,
+  monthCount: number,
+): number {
+  if (periods.length === 1 || monthCount === 0) return periods[periods.length - 1].daysPerWeek;
+  const range = { from: addMonths(addDays(lastDate, 1), -monthCount), to: lastDate };
+  let weightedSum = 0;
+  for (const period of periods) {
+    const overlap = intersectRanges(period, range);
+    if (overlap) weightedSum += period.daysPerWeek * countWeightedMonths(overlap);
+  }
+  return weightedSum / countWeightedMonths(range);
+}
+
+/** The part of `days` that is earned from `from` to `to`, out of `totalMonths`. */
+export function calculatePeriodShare(
+  days: number,
+  { from, to }: DateRange,
+  totalMonths = 12,
+): Derivation {
+  if (from > to) return { value: 0, steps: [], notices: [] };
+  const months = countWeightedMonths({ from, to });
+  const result = (days * months) / totalMonths;
+  const values = { from, to, days, months, totalMonths, result };
+  return { value: result, steps: [createStep('periodShare', 'bag406_17', values)], notices: [] };
 }
 
 function splitIntoPeriods(
@@ -59,19 +88,9 @@ export function calculateWeightedLeave(
   const totalMonths = countWeightedMonths(range);
   const shares = periods.map((period): LeaveClaim => {
     const annual = calculateAnnualLeave(period);
-    const months = countWeightedMonths(period);
-    const result = (annual.value * months) / totalMonths;
-    const { from, to } = period;
-    const step = createStep('periodShare', 'bag406_17', {
-      from,
-      to,
-      days: annual.value,
-      months,
-      totalMonths,
-      result,
-    });
-    const statutory = (annual.statutory * months) / totalMonths;
-    return { value: result, statutory, steps: [...annual.steps, step], notices: annual.notices };
+    const { value, steps } = calculatePeriodShare(annual.value, period, totalMonths);
+    const statutory = calculatePeriodShare(annual.statutory, period, totalMonths).value;
+    return { value, statutory, steps: [...annual.steps, ...steps], notices: annual.notices };
   });
 
   const value = shares.reduce((sum, share) => sum + share.value, 0);

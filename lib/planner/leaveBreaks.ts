@@ -3,6 +3,7 @@ import { createTimeline } from './timeline';
 import { getRequestedCost, type LeaveSpan } from '../account/entryCost';
 import { hasOverlap, sortByStart } from '../calendar/dateRange';
 import { addDays, type IsoDate } from '../calendar/dates';
+import { findRuns } from '../calendar/runs';
 import type { WorkCalendar } from '../calendar/workCalendar';
 
 /** A break can outlast its last entry by a weekend and holidays; this bounds the look-back. */
@@ -29,11 +30,7 @@ export function findLeaveBreaks(
   });
   const leaveDateSet = new Set(leaveDates);
   const isLeave = timeline.workdays.map(({ date }) => leaveDateSet.has(date));
-  return isLeave.flatMap((isOnLeave, index) =>
-    isOnLeave && !isLeave[index - 1]
-      ? [createBreak(timeline, index, isLeave.indexOf(false, index) - 1)]
-      : [],
-  );
+  return findRuns(isLeave).map(({ start, end }) => createBreak(timeline, start, end - 1));
 }
 
 /** The current or next break of the booked `entries`. */

@@ -2,7 +2,7 @@ import type { Break } from './breaks';
 import type { LeaveCredit } from '../account/allocation';
 import { getLedgerYear, type Ledger } from '../account/ledger';
 import { containsDate, getYearRange, type DateRange } from '../calendar/dateRange';
-import { getYear } from '../calendar/dates';
+import { getYear, type IsoDate } from '../calendar/dates';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { sumDays } from '../law/rounding';
 
@@ -24,6 +24,10 @@ export function listPlanDeadlines(ledger: Ledger, range: DateRange): LeaveCredit
   return [...carried, ...listYearEndDeadlines(ledger, range)].filter(({ days }) => days > 0);
 }
 
+export function sumDaysDueBy(credits: readonly LeaveCredit[], date: IsoDate): number {
+  return sumDays(credits.filter(({ deadline }) => deadline <= date).map(({ days }) => days));
+}
+
 /** The days of `deadlines` that `breaks` do not use in time. */
 export function listMissedDeadlines(
   calendar: WorkCalendar,
@@ -33,9 +37,7 @@ export function listMissedDeadlines(
   const leaveDates = breaks.flatMap((item) => item.leaveDates);
   const missed: LeaveCredit[] = [];
   for (const deadline of [...new Set(deadlines.map((credit) => credit.deadline))].sort()) {
-    const due = sumDays(
-      deadlines.filter((credit) => credit.deadline <= deadline).map(({ days }) => days),
-    );
+    const due = sumDaysDueBy(deadlines, deadline);
     const placed = sumDays(
       leaveDates.filter((date) => date <= deadline).map((date) => calendar.getDay(date).cost),
     );

@@ -1,4 +1,5 @@
 import { createBreak, type Break } from './breaks';
+import { listCheckpoints } from './checkpointScores';
 import { findEvenestPlan } from './evenestPlan';
 import { listPlanCandidates } from './planCandidates';
 import { getPriorityScore } from './planScore';
@@ -14,6 +15,7 @@ import {
   type WishSwitches,
 } from './wishes';
 import type { LeaveCredit } from '../account/allocation';
+import type { DatedDays } from '../account/charges';
 import type { DateRange } from '../calendar/dateRange';
 import type { WorkCalendar } from '../calendar/workCalendar';
 
@@ -25,6 +27,8 @@ export interface PlanRequest extends SearchScope, WishSwitches {
   kept?: readonly DateRange[];
   /** Days that should be placed on or before their deadline. */
   deadlines?: readonly LeaveCredit[];
+  /** The most days that may be placed on or before each date. */
+  spendingLimits?: readonly DatedDays[];
 }
 
 export interface YearPlan {
@@ -55,7 +59,7 @@ function selectFeasibleWishes(
 
 /** The exact optimum under the criteria in docs/rules.md. */
 export function planYear(calendar: WorkCalendar, request: PlanRequest): YearPlan {
-  const { budget, style, kept = [], deadlines = [] } = request;
+  const { budget, style, kept = [], deadlines = [], spendingLimits = [] } = request;
   const timeline = createTimeline(calendar, request);
   const { days, workdays } = timeline;
 
@@ -63,8 +67,8 @@ export function planYear(calendar: WorkCalendar, request: PlanRequest): YearPlan
   const wishes = listWishes(request, daysPerWeekAtMidpoint);
   const enabledWishes = wishes.filter((wish) => wish.isEnabled);
   const matchWishes = createWishMatcher(timeline, request, enabledWishes);
-  const unmetWishes =
-    (2 ** enabledWishes.length - 1) & ~matchExistingDaysOff(timeline, matchWishes);
+  const allWishesMask = 2 ** enabledWishes.length - 1;
+  const unmetWishes = allWishesMask & ~matchExistingDaysOff(timeline, matchWishes);
 
   const lastDeadline = deadlines
     .map(({ deadline }) => deadline)
@@ -77,7 +81,8 @@ export function planYear(calendar: WorkCalendar, request: PlanRequest): YearPlan
     lastDeadline,
     matchWishes,
   });
-  const table = createScoreTable({ workdays, candidates, budget, deadlines });
+  const checkpoints = listCheckpoints(deadlines, spendingLimits);
+  const table = createScoreTable({ workdays, candidates, checkpoints, budget });
   const feasibleWishes = selectFeasibleWishes(
     table,
     unmetWishes,

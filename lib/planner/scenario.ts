@@ -10,7 +10,7 @@ export const scenarioSchema = v.object({
   name: v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_SCENARIO_NAME_LENGTH)),
   budget: dayCountSchema,
   createdAt: v.pipe(v.string(), v.isoTimestamp()),
-  entries: leaveEntriesSchema,
+  entries: v.pipe(leaveEntriesSchema, v.nonEmpty()),
 });
 
 export type Scenario = v.InferOutput<typeof scenarioSchema>;

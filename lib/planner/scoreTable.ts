@@ -1,7 +1,6 @@
+import { mapCheckpointScores, type Checkpoint } from './checkpointScores';
 import type { Candidate } from './planCandidates';
-import { scoreDaysBeforeDeadline } from './planScore';
 import type { Workday } from './timeline';
-import type { LeaveCredit } from '../account/allocation';
 
 /**
  * Dynamic program over states (workday index, mask of unmet wishes, remaining budget).
@@ -10,69 +9,38 @@ import type { LeaveCredit } from '../account/allocation';
 export interface ScoreTable {
   totalUnits: number;
   unitsPerDay: number;
-  /** The best score from this state to the end, or -Infinity if the wishes cannot be met. */
+  /** The best score from this state to the end, or -Infinity if no plan is feasible. */
   getScore: (index: number, unmetWishes: number, units: number) => number;
   /** The candidates at `index` that reach the best score of this state. */
   listOptimalCandidates: (index: number, unmetWishes: number, units: number) => Candidate[];
 }
 
-export interface ScoreTableInput {
+interface ScoreTableInput {
   workdays: readonly Workday[];
   candidates: readonly Candidate[][];
+  checkpoints: readonly Checkpoint[];
   budget: number;
-  /** Days that should be placed on or before their deadline. */
-  deadlines: readonly LeaveCredit[];
 }
 
 /** Best scores by remaining units, or null if no budget meets the wishes. */
 type ScoreRow = number[] | null;
 
-/**
- * Extra scores, by remaining units, for the candidates that cross a deadline. At that point the
- * state determines how much leave lies before the deadline.
- */
-function mapDeadlineScores(
-  { workdays, candidates, deadlines }: ScoreTableInput,
-  spentByUnits: readonly number[],
-): Map<Candidate, number[]> {
-  const scores = new Map<Candidate, number[]>();
-  for (const { deadline } of deadlines) {
-    const dueDays = deadlines.reduce(
-      (sum, credit) => sum + (credit.deadline <= deadline ? credit.days : 0),
-      0,
-    );
-    const deadlineIndex = workdays.findLastIndex(({ date }) => date <= deadline);
-    for (const candidate of candidates.slice(0, deadlineIndex + 1).flat()) {
-      if (candidate.nextIndex <= deadlineIndex) continue;
-      const costInTime = workdays
-        .slice(candidate.firstIndex, Math.min(candidate.lastIndex, deadlineIndex) + 1)
-        .reduce((sum, workday) => sum + workday.cost, 0);
-      const previous = scores.get(candidate);
-      scores.set(
-        candidate,
-        spentByUnits.map(
-          (spent, units) =>
-            (previous?.[units] ?? 0) +
-            scoreDaysBeforeDeadline(Math.min(dueDays, spent + costInTime)),
-        ),
-      );
-    }
-  }
-  return scores;
-}
-
-export function createScoreTable(input: ScoreTableInput): ScoreTable {
-  const { workdays, candidates, budget } = input;
+export function createScoreTable({
+  workdays,
+  candidates,
+  checkpoints,
+  budget,
+}: ScoreTableInput): ScoreTable {
   const unitsPerDay = workdays.some(({ cost }) => cost < 1) ? 2 : 1;
   const totalUnits = Math.floor(budget * unitsPerDay);
   const spentByUnits = Array.from(
     { length: totalUnits + 1 },
     (_, units) => (totalUnits - units) / unitsPerDay,
   );
-  const deadlineScores = mapDeadlineScores(input, spentByUnits);
+  const checkpointScores = mapCheckpointScores(workdays, candidates, checkpoints, spentByUnits);
   const zeroRow = spentByUnits.map(() => 0);
   const infeasibleRow = spentByUnits.map(() => -Infinity);
-  const cache = new Map<number, ScoreRow>();
+  const rowsByWishes: (ScoreRow | undefined)[][] = [];
 
   function computeRow(index: number, unmetWishes: number): ScoreRow {
     if (index === workdays.length) return unmetWishes === 0 ? zeroRow : null;
@@ -81,10 +49,11 @@ export function createScoreTable(input: ScoreTableInput): ScoreTable {
       const nextRow = getRow(candidate.nextIndex, unmetWishes & ~candidate.wishMask);
       if (!nextRow) continue;
       row ??= infeasibleRow.slice();
-      const extraScores = deadlineScores.get(candidate) ?? zeroRow;
+      const extraScores = checkpointScores.get(candidate);
       const costUnits = candidate.cost * unitsPerDay;
       for (let units = costUnits; units <= totalUnits; units++) {
-        const score = candidate.score + extraScores[units] + nextRow[units - costUnits];
+        let score = candidate.score + nextRow[units - costUnits];
+        if (extraScores) score += extraScores[units];
         if (score > row[units]) row[units] = score;
       }
     }
@@ -92,13 +61,9 @@ export function createScoreTable(input: ScoreTableInput): ScoreTable {
   }
 
   function getRow(index: number, unmetWishes: number): ScoreRow {
-    const key = unmetWishes * (workdays.length + 1) + index;
-    let row = cache.get(key);
-    if (row === undefined) {
-      row = computeRow(index, unmetWishes);
-      cache.set(key, row);
-    }
-    return row;
+    const rows = (rowsByWishes[unmetWishes] ??= new Array(workdays.length + 1));
+    if (rows[index] === undefined) rows[index] = computeRow(index, unmetWishes);
+    return rows[index];
   }
 
   function getScore(index: number, unmetWishes: number, units: number): number {
@@ -110,11 +75,13 @@ export function createScoreTable(input: ScoreTableInput): ScoreTable {
     return candidates[index].filter((candidate) => {
       const remainingUnits = units - candidate.cost * unitsPerDay;
       if (remainingUnits < 0) return false;
-      const score = candidate.score + (deadlineScores.get(candidate) ?? zeroRow)[units];
-      return (
-        score + getScore(candidate.nextIndex, unmetWishes & ~candidate.wishMask, remainingUnits) ===
-        bestScore
+      const score = candidate.score + (checkpointScores.get(candidate)?.[units] ?? 0);
+      const nextScore = getScore(
+        candidate.nextIndex,
+        unmetWishes & ~candidate.wishMask,
+        remainingUnits,
       );
+      return score + nextScore === bestScore;
     });
   }
 

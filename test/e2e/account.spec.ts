@@ -121,17 +121,45 @@ test('severe disability raises the entitlement', async ({ app }) => {
   await expect(app.figure).toHaveText('33');
 });
 
-test('a typed entitlement is marked and can be reset', async ({ app }) => {
-  await startWithThirtyDays(app, '2027-01-08');
-  await app.figure.click();
-  await app.pressButton('Edit figures');
-  await app.fillFields({ Entitlement: 28 });
+test('correcting the workdays keeps the contract days', async ({ app }) => {
+  await startWithThirtyDays(app, '2027-06-01');
+  await app.openSetting('Profile');
+  await app.toggleCheckbox('Friday');
+  await app.pressRadio('Correction');
+  await expect(app.getField('Contractual days per year')).toHaveValue('30');
+});
+
+test('a past change of the week asks how the undated days divide', async ({ app }) => {
+  await startWithThirtyDays(app, '2027-09-06', { usedBefore: 20 });
+  await app.openSetting('Profile');
+  await app.pressRadio('Change from a date');
+  await app.toggleCheckbox('Thursday');
+  await app.toggleCheckbox('Friday');
+  await app.fillFields({ 'Date of the change': '1.7.2027', 'Of which taken after the change': 6 });
   await app.saveForm();
-  await expect(app.screen).toContainText(/typed by you\s*\+28/);
-  await app.pressButton('Edit figures');
-  await app.pressButton('Reset Entitlement');
-  await app.saveForm();
-  await expect(app.figure).toHaveText('30');
+  await app.openTab('Overview');
+  await expect(app.figure).toHaveText('4');
+});
+
+test.describe('a typed entitlement', () => {
+  test.beforeEach(async ({ app }) => {
+    await startWithThirtyDays(app, '2027-01-08');
+    await app.figure.click();
+    await app.pressButton('Edit figures');
+    await app.fillFields({ Entitlement: 28 });
+    await app.saveForm();
+  });
+
+  test('is marked in the statement', async ({ app }) => {
+    await expect(app.screen).toContainText(/typed by you\s*\+28/);
+  });
+
+  test('can be reset', async ({ app }) => {
+    await app.pressButton('Edit figures');
+    await app.pressButton('Reset Entitlement');
+    await app.saveForm();
+    await expect(app.figure).toHaveText('30');
+  });
 });
 
 test('the chosen language survives a reload', async ({ app, page }) => {

@@ -40,9 +40,13 @@ test.describe('the year plan for Bavaria in 2027', () => {
     await app.saveForm();
   }
 
-  test('is booked and undone as a whole', async ({ app }) => {
+  test('is booked as a whole', async ({ app }) => {
     await app.pressButton('Book all');
     await expect(app.figure).toHaveText('0');
+  });
+
+  test('is undone as a whole', async ({ app }) => {
+    await app.pressButton('Book all');
     await app.pressButton('Undo');
     await expect(app.figure).toHaveText('30');
   });
@@ -63,7 +67,7 @@ test.describe('the year plan for Bavaria in 2027', () => {
     await app.toggleCheckbox('Keep: 4–8 January 2027');
     await app.pressRadio('Long trips');
     await expect(app.figure).not.toHaveText('30 → 63');
-    await expect(app.breakCards.first()).toContainText('4–8 January 2027');
+    await expect(app.breakCards.first()).toContainText('Mon 4 Jan – Fri 8 Jan 2027');
   });
 
   test('remembers its choices', async ({ app, page }) => {

@@ -53,6 +53,18 @@ test('buying from the stepper’s sheet completes the step', async ({ app }) => 
   await expect(app.getField('Leave budget per break')).toHaveValue('4');
 });
 
+test('a double tap on "Delete all data" does not confirm it', async ({ app, page }) => {
+  await app.launch({ sample: 'shopWorker' });
+  await app.openTab('Settings');
+  await app.getButton('Delete all data').click({ trial: true });
+  await page.clock.pauseAt(new Date('2027-01-08T11:00:00Z'));
+  await app.pressButton('Delete all data');
+  await page.clock.runFor(350);
+  await app.getButton('Delete everything').click({ force: true });
+  await page.clock.runFor(2000);
+  await expect(app.getButton('Delete everything')).toBeVisible();
+});
+
 test('premium survives deleting all data', async ({ app }) => {
   await app.launch({ sample: 'shopWorker', owned: true });
   await app.openTab('Settings');

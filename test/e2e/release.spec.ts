@@ -36,7 +36,7 @@ test('a booked bridge day survives a reload', async ({ app, page }) => {
   await expect(app.figure).toHaveText('29');
 });
 
-test('the release build sells nothing and ignores the dev query', async ({ app }) => {
+test('the release build has no billing, even with the dev query', async ({ app }) => {
   await app.launch({ owned: true, sample: 'parent' });
   await app.completeOnboarding();
   await app.openCalculator('pay');

@@ -61,6 +61,14 @@ test('a failed read offers Retry instead of onboarding', async () => {
   expect(getFigure()).toHaveTextContent('30');
 });
 
+test('the readable records can be kept when one is damaged', async () => {
+  const values = encodeData(buildData({ entries: [{ from: '2027-05-07' }] }));
+  await renderApp({ storage: createMemoryStorage({ ...values, 'langfrei.purchase': '{' }) });
+  await pressControl('Keep what is readable');
+  await pressControl('Continue');
+  expect(getFigure()).toHaveTextContent('29');
+});
+
 test('a crash while rendering shows a way back', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   const show = jest.fn(() => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildData } from '@/test/support/builders';
 
@@ -42,10 +42,10 @@ test('leaving an edited form asks first', async () => {
   expect(screen.getByLabelText('From')).toHaveDisplayValue('7.6.2027');
 });
 
-test('the live count is spoken explicitly only on iOS, which has no live regions', async () => {
+test('the live count is announced to the screen reader', async () => {
   const announceText = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
   await renderFilledForm();
-  expect(announceText.mock.calls.flat().includes('5 working days')).toBe(Platform.OS === 'ios');
+  expect(announceText).toHaveBeenCalledWith('5 working days');
 });
 
 test('a screen reader action deletes a row', async () => {

@@ -1,11 +1,13 @@
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { NumberInput } from '@/components/forms/FieldInput';
-import { useDaysField } from '@/components/forms/typedFields';
+import { DateInput, NumberInput } from '@/components/forms/FieldInput';
+import { useDateField, usePrefilledDaysField } from '@/components/forms/typedFields';
 import { areValid, type Field } from '@/components/forms/useField';
 import { Banner } from '@/components/ui/Banner';
 import { Checkbox } from '@/components/ui/Checkbox';
+import { updateProfile } from '@/lib/account/account';
 import { getPayoutDays } from '@/lib/account/payoutDays';
+import type { IsoDate } from '@/lib/calendar/dates';
 import { calculatePayout } from '@/lib/law/pay';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
@@ -25,7 +27,7 @@ interface OptionalDays {
 
 function useOptionalDays(accountDays: number): OptionalDays {
   const [isIncluded, setIsIncluded] = useState(false);
-  const field = useDaysField(accountDays || null);
+  const field = usePrefilledDaysField(accountDays);
   const value = isIncluded ? (field.value ?? undefined) : undefined;
   return {
     accountDays,
@@ -40,16 +42,18 @@ function useOptionalDays(accountDays: number): OptionalDays {
 function OptionalDaysInput({
   name,
   days,
+  date,
 }: {
   name: 'plannedDays' | 'lapsedDays';
   days: OptionalDays;
+  date: IsoDate;
 }): ReactNode {
   const { t } = useLocale();
   return (
     <>
       <Checkbox
         label={t(`calculators.payout.${name}`)}
-        hint={t('calculators.payout.inAccount', { days: days.accountDays })}
+        hint={t('calculators.payout.inAccount', { days: days.accountDays, date })}
         isChecked={days.isIncluded}
         onChange={days.setIsIncluded}
       />
@@ -61,9 +65,16 @@ function OptionalDaysInput({
 export function PayoutCalculator(): ReactNode {
   const { t } = useLocale();
   const { account, today } = useAccount();
-  const offered = useMemo(() => getPayoutDays(account, today), [account, today]);
+  const endDate = useDateField(account.profile.endDate, {
+    startDate: account.profile.startDate,
+    needsSupportedYear: true,
+  });
+  const offered = useMemo(
+    () => getPayoutDays(updateProfile(account, { endDate: endDate.value }), today),
+    [account, endDate.value, today],
+  );
   const earnings = useEarningsFields();
-  const days = useDaysField(offered.remainingDays, { isRequired: true });
+  const days = usePrefilledDaysField(offered.remainingDays);
   const planned = useOptionalDays(offered.plannedDays);
   const lapsed = useOptionalDays(offered.lapsedDays);
   const inputs = {
@@ -72,7 +83,9 @@ export function PayoutCalculator(): ReactNode {
     plannedDays: planned.value,
     lapsedDays: lapsed.value,
   };
-  const result = areValid(earnings, days, planned, lapsed) ? calculatePayout(inputs) : null;
+  const result = areValid(earnings, endDate, days, planned, lapsed)
+    ? calculatePayout(inputs)
+    : null;
 
   return (
     <CalculatorLayout
@@ -82,13 +95,21 @@ export function PayoutCalculator(): ReactNode {
       detail={result && t('calculators.dailyRate', { rate: result.dailyRateCents })}
     >
       <EarningsInputs fields={earnings} />
+      <DateInput
+        label={t('inputs.endDate')}
+        hint={t('calculators.payout.endDateHint')}
+        field={endDate}
+      />
       <NumberInput
         label={t('calculators.payout.unusedDays')}
-        hint={t('calculators.payout.inAccount', { days: offered.remainingDays })}
+        hint={t('calculators.payout.inAccount', {
+          days: offered.remainingDays,
+          date: offered.date,
+        })}
         field={days}
       />
-      <OptionalDaysInput name="plannedDays" days={planned} />
-      <OptionalDaysInput name="lapsedDays" days={lapsed} />
+      <OptionalDaysInput name="plannedDays" days={planned} date={offered.date} />
+      <OptionalDaysInput name="lapsedDays" days={lapsed} date={offered.date} />
       <Banner text={t('calculators.earningsHints')} />
     </CalculatorLayout>
   );

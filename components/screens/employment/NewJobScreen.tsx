@@ -16,15 +16,14 @@ import { useLocale } from '@/providers/LanguageProvider';
 
 export function NewJobScreen(): ReactNode {
   const { t } = useLocale();
-  const { account, profile, terms, today } = useAccount();
+  const { account, terms, today } = useAccount();
   const startDate = useDateField(null, { isRequired: true });
-  const fields = useTermsFields({ ...terms, localHolidays: profile.localHolidays });
+  const fields = useTermsFields(terms);
   const [twelfthsClause, setTwelfthsClause] = useState(false);
   const job =
     fields.terms && startDate.value !== null
       ? {
           ...fields.terms,
-          localHolidays: fields.localHolidays,
           startDate: startDate.value,
           twelfthsClause,
         }

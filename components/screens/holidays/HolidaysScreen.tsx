@@ -44,7 +44,11 @@ export function HolidaysScreen(): ReactNode {
       <NextHolidayHero state={pickedState ?? terms.state} />
       <Row gap="md" wraps>
         <View style={[styles.stateSlot, { flexBasis: STATE_SELECT_WIDTH * fontScale }]}>
-          <StateSelect label={t('profile.state')} value={state} onChange={setPickedState} />
+          <StateSelect
+            label={t(list === 'school' ? 'school.state' : 'profile.state')}
+            value={state}
+            onChange={setPickedState}
+          />
         </View>
         <View style={[styles.yearSlot, { flexBasis: YEAR_SELECT_WIDTH * fontScale }]}>
           <Select

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Hero } from '@/components/ui/Hero';
+import { getProfileHolidays } from '@/lib/account/profileHolidays';
 import { countDaysBetween, getYear } from '@/lib/calendar/dates';
-import { getHolidays } from '@/lib/calendar/holidays';
 import type { StateCode } from '@/lib/calendar/states';
 import { isSupportedYear } from '@/lib/calendar/supportedYears';
 import { getHolidayName } from '@/lib/i18n/describeDay';
@@ -15,7 +15,7 @@ export function NextHolidayHero({ state }: { state: StateCode }): ReactNode {
   const { calendar, profile, today } = useAccount();
   const holiday = [getYear(today), getYear(today) + 1]
     .filter(isSupportedYear)
-    .flatMap((year) => getHolidays(state, year, profile.localHolidays))
+    .flatMap((year) => getProfileHolidays(profile, state, year))
     .find(({ date }) => date >= today);
   if (!holiday) return null;
 

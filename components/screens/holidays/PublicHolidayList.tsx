@@ -11,8 +11,9 @@ import { Hint } from '@/components/ui/Hint';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { getProfileHolidays } from '@/lib/account/profileHolidays';
 import { getDayOfMonth, type IsoDate } from '@/lib/calendar/dates';
-import { getHolidays, type Holiday } from '@/lib/calendar/holidays';
+import type { Holiday } from '@/lib/calendar/holidays';
 import type { StateCode } from '@/lib/calendar/states';
 import { createHolidayEvent } from '@/lib/exchange/calendarEvents';
 import { getHolidayName } from '@/lib/i18n/describeDay';
@@ -36,7 +37,7 @@ export function PublicHolidayList({ state, year }: { state: StateCode; year: num
   const { t } = locale;
   const { calendar, profile } = useAccount();
   const { exportEvents } = useFileExport();
-  const holidays = getHolidays(state, year, profile.localHolidays);
+  const holidays = getProfileHolidays(profile, state, year);
   const isOnWorkday = ({ date }: Holiday): boolean => calendar.getDay(date).isScheduled;
 
   function exportHolidays(): void {

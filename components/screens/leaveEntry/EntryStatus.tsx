@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Hint } from '@/components/ui/Hint';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import { LIVE_REGION, useAnnouncement } from '@/components/ui/useAnnouncement';
 import { countChargedDays } from '@/lib/account/entryCost';
 import type { EntryProblem } from '@/lib/account/entryProblem';
 import type { LeaveEntry } from '@/lib/account/leaveEntry';
@@ -29,7 +29,7 @@ export function EntryStatus({ entry, problem, warning }: Props): ReactNode {
   useAnnouncement(`${countText} ${warning}`.trim());
 
   return (
-    <View aria-live="polite">
+    <View aria-live={LIVE_REGION}>
       {!entry && <Hint>{locale.t('entry.pickDates')}</Hint>}
       {problem && <ErrorText>{describeEntryProblem(locale, problem)}</ErrorText>}
       {countText ? <Text variant="heading">{countText}</Text> : null}

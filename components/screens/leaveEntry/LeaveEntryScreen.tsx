@@ -12,12 +12,13 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Segmented } from '@/components/ui/Segmented';
 import { deductFromUndatedDays, saveEntries, type Account } from '@/lib/account/account';
 import { findEntryProblem } from '@/lib/account/entryProblem';
-import { LEAVE_STATUSES, MAX_NOTE_LENGTH } from '@/lib/account/leaveEntry';
+import { LEAVE_STATUSES, MAX_NOTE_LENGTH, type LeaveEntry } from '@/lib/account/leaveEntry';
 import { getLeaveYear } from '@/lib/account/leaveYear';
-import { getYearRange } from '@/lib/calendar/dateRange';
+import { getYearRange, hasOverlap } from '@/lib/calendar/dateRange';
 import { getYear } from '@/lib/calendar/dates';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
+import { useToastActions } from '@/providers/ToastProvider';
 import { useCommit } from '@/providers/useCommit';
 
 import { EntryBreakdown } from './EntryBreakdown';
@@ -28,7 +29,8 @@ import { useEntryForm } from './useEntryForm';
 
 export function LeaveEntryScreen({ route }: ScreenProps<'LeaveEntry'>): ReactNode {
   const { entryId, date, year } = route.params;
-  const { t } = useLocale();
+  const { t, formatRange } = useLocale();
+  const { showToast } = useToastActions();
   const { account, calendar, entries, today } = useAccount();
   const commitChange = useCommit();
   const { deleteEntry } = useEntryCommands();
@@ -47,15 +49,21 @@ export function LeaveEntryScreen({ route }: ScreenProps<'LeaveEntry'>): ReactNod
   const getBaseAccount = (data: Account): Account =>
     entry && undatedDays > 0 && isAmongUndated ? deductFromUndatedDays(data, entry) : data;
 
+  async function saveEntry(draft: LeaveEntry): Promise<void> {
+    await commitChange((data) => saveEntries(getBaseAccount(data), [draft]));
+    // The overview lists only `year`, where the entry would seem to be lost.
+    if (year && !hasOverlap(draft, getYearRange(year))) {
+      showToast({
+        text: t('entry.saved', { year: getYear(draft.from), range: formatRange(draft) }),
+      });
+    }
+  }
+
   return (
     <FormScreen
       title={t(original ? 'entry.edit' : 'entry.add')}
       isDirty={form.isDirty}
-      onSave={
-        validEntry && form.areDetailsValid
-          ? () => commitChange((data) => saveEntries(getBaseAccount(data), [validEntry]))
-          : null
-      }
+      onSave={validEntry && form.areDetailsValid ? () => saveEntry(validEntry) : null}
       onDelete={original && (() => deleteEntry(original))}
       status={
         <>

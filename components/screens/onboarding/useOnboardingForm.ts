@@ -42,7 +42,10 @@ export function useOnboardingForm(): OnboardingForm {
   });
   const carriedOver = useDaysField(null);
   const usedBefore = useDaysField(null);
-  const startDate = useDateField(null);
+  const startDate = useDateField(null, {
+    validateValue: (date) =>
+      date > today && usedBefore.value ? t('onboarding.startAfterUsedDays') : undefined,
+  });
   const [twelfthsClause, setTwelfthsClause] = useState(false);
   const deadline = useDateField(getYearRange(year).to, {
     isRequired: true,
@@ -54,13 +57,12 @@ export function useOnboardingForm(): OnboardingForm {
     isAfterDeadline && (carriedOver.value ?? 0) > (usedBefore.value ?? 0) ? deadline : null;
 
   function buildAccount(): Account | null {
-    const { terms, localHolidays } = termsFields;
+    const { terms } = termsFields;
     if (!terms || !areValid(carriedOver, usedBefore, startDate) || carryExpiry?.isValid === false)
       return null;
     const profile = createProfile({
       id,
       ...terms,
-      localHolidays,
       twelfthsClause,
       firstYear: year,
       startDate: startDate.value,

@@ -77,6 +77,19 @@ export function AlertBanner({ alert, year }: { alert: AccountAlert; year: number
         />
       );
     }
+    case 'employmentEnded': {
+      const action = {
+        label: t('employment.newJob'),
+        onPress: () => navigation.navigate('NewJob'),
+      };
+      return (
+        <Banner
+          title={t('alerts.employmentEnded', alert)}
+          text={t('alerts.employmentEndedText')}
+          actions={[action]}
+        />
+      );
+    }
     case 'waitingPeriod':
       return <Banner title={t('alerts.waitingTitle', alert)} text={t('alerts.waitingText')} />;
     case 'pendingCarry':

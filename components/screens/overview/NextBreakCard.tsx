@@ -16,7 +16,12 @@ export function NextBreakCard(): ReactNode {
   const { t } = locale;
   const { calendar, entries, today } = useAccount();
   const nextBreak = useMemo(
-    () => findNextBreak(calendar, entries, today),
+    () =>
+      findNextBreak(
+        calendar,
+        entries.filter(({ days }) => days > 0),
+        today,
+      ),
     [calendar, entries, today],
   );
   if (!nextBreak) return null;

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
 import { useEntryCommands } from '@/components/account/useEntryCommands';
+import type { ScreenProps } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
@@ -19,17 +20,18 @@ import { AlertBanner } from './AlertBanner';
 import { EntryRow } from './EntryRow';
 import { NextBreakCard } from './NextBreakCard';
 
-export function OverviewScreen(): ReactNode {
+export function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { account, ledger, today } = useAccount();
   const deleteEntry = useAction(useEntryCommands().deleteEntry);
   const currentYear = getNearestSupportedYear(today);
-  // Null follows the current year, also across New Year's midnight.
-  const [otherYear, setOtherYear] = useState<number | null>(null);
-  const year = otherYear ?? currentYear;
+  const year = route.params?.year ?? currentYear;
+  const alerts = listAccountAlerts(year, { account, ledger, today });
   const ledgerYear = getLedgerYear(ledger, year);
   const hasEntries = ledgerYear.charges.length > 0;
+  // Banners would push the empty state's button below the fold.
+  const hasFooter = hasEntries || alerts.length > 0;
   const addButton = (
     <Button
       label={t('entry.add')}
@@ -37,6 +39,13 @@ export function OverviewScreen(): ReactNode {
       onPress={() => navigation.navigate('LeaveEntry', { year })}
     />
   );
+
+  function selectYear(selected: number): void {
+    // Without a parameter the screen follows the current year, also across New Year's midnight.
+    navigation.dispatch(
+      CommonActions.setParams({ year: selected === currentYear ? undefined : selected }),
+    );
+  }
 
   return (
     <ListScreen
@@ -62,13 +71,10 @@ export function OverviewScreen(): ReactNode {
         <EntryRow entry={entry} days={days} year={year} onDelete={deleteEntry} />
       )}
       initialItemCount={4}
-      footer={hasEntries && addButton}
+      footer={hasFooter && addButton}
     >
-      <AccountCard
-        ledgerYear={ledgerYear}
-        onChangeYear={(next) => setOtherYear(next === currentYear ? null : next)}
-      />
-      {listAccountAlerts(year, { account, ledger, today }).map((alert, index) => (
+      <AccountCard ledgerYear={ledgerYear} onChangeYear={selectYear} />
+      {alerts.map((alert, index) => (
         <AlertBanner key={`${alert.kind}-${index}`} alert={alert} year={year} />
       ))}
       {year === currentYear && <NextBreakCard />}
@@ -76,7 +82,7 @@ export function OverviewScreen(): ReactNode {
         <Heading>{t('overview.entries', { year })}</Heading>
       ) : (
         <EmptyState icon="sun" title={t('overview.emptyTitle')} text={t('overview.emptyText')}>
-          {addButton}
+          {!hasFooter && addButton}
           <Button
             label={t('overview.findBridges')}
             variant="secondary"

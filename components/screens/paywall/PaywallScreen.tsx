@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { TradeHero } from '@/components/calendar/TradeHero';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { PremiumOffer } from '@/components/premium/PremiumOffer';
+import { Hero } from '@/components/ui/Hero';
 import { Screen } from '@/components/ui/Screen';
 import { getYearRange } from '@/lib/calendar/dateRange';
 import { getNearestSupportedYear } from '@/lib/calendar/supportedYears';
@@ -47,7 +48,15 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactNode {
 
   return (
     <Screen title={t('premium.title')}>
-      <SamplePlanHero />
+      {destination?.name === 'Calculator' ? (
+        <Hero
+          label={t(`calculators.${destination.params.kind}.summary`)}
+          figure="€"
+          headline={t(`calculators.${destination.params.kind}.title`)}
+        />
+      ) : (
+        <SamplePlanHero />
+      )}
       <PremiumOffer onContinue={leavePaywall} />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { RemovableRow } from '@/components/forms/RemovableRow';
 import { useRangeFields } from '@/components/forms/useRangeFields';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
+import { Hint } from '@/components/ui/Hint';
 import { Text } from '@/components/ui/Text';
 import { sortByStart, type DateRange } from '@/lib/calendar/dateRange';
 import { useLocale } from '@/providers/LanguageProvider';
@@ -38,6 +39,7 @@ export function BlockedPeriods({ blocked, onChange }: Props): ReactNode {
         fromLabel={t('planner.blockedFrom')}
         toLabel={t('planner.blockedTo')}
       />
+      {fields.range && <Hint>{t('planner.blockPending')}</Hint>}
       <Button
         label={t('planner.block')}
         icon="slash"

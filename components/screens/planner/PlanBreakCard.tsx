@@ -4,6 +4,7 @@ import { BreakCard } from '@/components/calendar/BreakCard';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Row } from '@/components/ui/Row';
+import { TapGuard } from '@/components/ui/TapGuard';
 import { getLeaveRange, type Break } from '@/lib/planner/breaks';
 import { useLocale } from '@/providers/LanguageProvider';
 import { useToastActions } from '@/providers/ToastProvider';
@@ -22,8 +23,11 @@ export function PlanBreakCard({
   const range = formatRange(getLeaveRange(item));
 
   function ruleOutBreak(): void {
-    planState.ruleOutBreak(item);
-    showToast({ text: t('planner.ruledOut', { range }) });
+    const undoChange = planState.ruleOutBreak(item);
+    showToast({
+      text: t('planner.ruledOut', { range }),
+      action: { label: t('common.undo'), onPress: undoChange },
+    });
   }
 
   return (
@@ -43,6 +47,7 @@ export function PlanBreakCard({
           onPress={ruleOutBreak}
           fills
         />
+        <TapGuard key={range} />
       </Row>
     </BreakCard>
   );

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useOverdraftWarning } from '@/components/account/useOverdraftWarning';
 import { Banner } from '@/components/ui/Banner';
 import { countChargedDaysByYear } from '@/lib/account/entryCost';
+import { containsRange, hasOverlap } from '@/lib/calendar/dateRange';
 import { getYear } from '@/lib/calendar/dates';
 import { describeYearCosts } from '@/lib/i18n/describeYearCosts';
 import { sumDays } from '@/lib/law/rounding';
 import { sumBreaks } from '@/lib/planner/breaks';
-import { listMissedDeadlines } from '@/lib/planner/planDeadlines';
-import type { PlanStyle } from '@/lib/planner/planStyles';
-import type { SearchScope } from '@/lib/planner/timeline';
+import { listMissedDeadlines, sumDaysDueBy } from '@/lib/planner/planDeadlines';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 
@@ -17,25 +16,19 @@ import { NoResults } from './NoResults';
 import { useBreakCommands } from './useBreakCommands';
 import type { YearPlanState } from './useYearPlan';
 
-interface Props {
-  plan: NonNullable<YearPlanState['plan']>;
-  scope: SearchScope;
-  budget: number;
-  style: PlanStyle;
-}
-
 /** Explains an empty plan, leftover days, dropped wishes, deadlines and each year's share. */
-export function PlanNotes({ plan, scope, budget, style }: Props): ReactNode {
+export function PlanNotes({ plan }: { plan: NonNullable<YearPlanState['plan']> }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { calendar } = useAccount();
   const { createEntries } = useBreakCommands();
   const getOverdraftWarning = useOverdraftWarning();
-  const { breaks, deadlines, droppedWishes } = plan;
+  const { breaks, droppedWishes, request } = plan;
+  const { budget, style, kept = [], deadlines = [] } = request;
   if (breaks.length === 0)
     return (
       <NoResults
-        scope={scope}
+        scope={request}
         fallbackText={t(budget === 0 ? 'planner.noBudget' : 'planner.emptyPlan')}
       />
     );
@@ -43,11 +36,24 @@ export function PlanNotes({ plan, scope, budget, style }: Props): ReactNode {
   const entries = createEntries(breaks);
   const leftoverDays = sumDays([budget, -sumBreaks(breaks).cost]);
   const missedDeadlines = listMissedDeadlines(calendar, breaks, deadlines);
+  const droppedKeptRanges = kept.filter(
+    (range) =>
+      !breaks.some((item) => containsRange(item, range)) &&
+      !request.booked?.some((entry) => hasOverlap(entry, range)),
+  );
   const metDeadlines = missedDeadlines.length === 0 ? deadlines : [];
 
   const warnings = [
     ...missedDeadlines.map(({ days, deadline }) =>
-      t('planner.deadlineMissed', { count: days, deadline }),
+      t(
+        sumDaysDueBy(deadlines, deadline) > budget
+          ? 'planner.deadlineBeyondBudget'
+          : 'planner.deadlineMissed',
+        { days, deadline },
+      ),
+    ),
+    ...droppedKeptRanges.map((range) =>
+      t('planner.keptDropped', { range: locale.formatRange(range) }),
     ),
     ...droppedWishes.map((name) => t(`planner.droppedWishes.${name}`)),
     getOverdraftWarning(entries),
@@ -58,7 +64,7 @@ export function PlanNotes({ plan, scope, budget, style }: Props): ReactNode {
     ),
     leftoverDays > 0 &&
       `${t('planner.leftover', { count: leftoverDays })} ${t(`planner.leftoverReasons.${style}`)}`,
-    getYear(scope.from) !== getYear(scope.to) &&
+    getYear(request.from) !== getYear(request.to) &&
       describeYearCosts(locale, countChargedDaysByYear(calendar, entries)),
   ].filter(Boolean);
 

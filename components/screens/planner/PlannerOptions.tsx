@@ -24,7 +24,8 @@ export function PlannerOptions({
   const usesSchoolFilter = choices.schoolFilter !== 'any';
   const summary = [
     scope && formatRange(scope),
-    choices.schoolFilter !== 'any' && t(`school.filterSummaries.${choices.schoolFilter}`),
+    choices.schoolFilter !== 'any' &&
+      t(`school.filterSummaries.${choices.schoolFilter}`, { state: t(`states.${schoolState}`) }),
     choices.blocked.length > 0 && t('planner.blockedCount', { count: choices.blocked.length }),
   ];
 

@@ -1,17 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { BreakTimeline } from '@/components/calendar/BreakTimeline';
 import { Legend } from '@/components/calendar/Legend';
 import { listMonthRowStarts, MiniatureMonths } from '@/components/calendar/MiniatureMonths';
 import { TradeHero } from '@/components/calendar/TradeHero';
+import { useOpenOverview } from '@/components/navigation/useOpenOverview';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
 import type { IsoDate } from '@/lib/calendar/dates';
 import { sumBreaks, type Break } from '@/lib/planner/breaks';
-import { getAvailableBudget } from '@/lib/planner/plannerDefaults';
+import { getAvailableBudget } from '@/lib/planner/planBudget';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 import { useAction } from '@/providers/useAction';
@@ -30,10 +30,11 @@ const VIEWS = ['breaks', 'calendar'] as const;
 
 export function YearPlanner({ form }: { form: PlannerForm }): ReactNode {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const openOverview = useOpenOverview();
   const { ledger } = useAccount();
   const { scope, preset } = form;
-  const availableDays = preset ? Math.ceil(preset.days) : getAvailableBudget(ledger, scope);
+  const balance = scope ? getAvailableBudget(ledger, scope) : 0;
+  const availableDays = preset ? Math.min(Math.ceil(preset.days), balance) : balance;
   const budgetField = useBudgetField(availableDays);
   const budget = budgetField.budget ?? 0;
   const planState = useYearPlan(form, budgetField.budget);
@@ -47,8 +48,7 @@ export function YearPlanner({ form }: { form: PlannerForm }): ReactNode {
   const bookPlan = useAction(async () => {
     if (!hasBreaks) return;
     await bookBreaks(breaks);
-    form.clearPreset();
-    navigation.navigate('Tabs', { screen: 'Overview' });
+    openOverview(breaks[0].leaveDates[0]);
   });
 
   function renderItem(item: Break | IsoDate): ReactElement {
@@ -93,9 +93,7 @@ export function YearPlanner({ form }: { form: PlannerForm }): ReactNode {
       {planState.isRangeTooLong && (
         <ErrorText>{t('planner.rangeTooLong', { months: MAX_PLAN_MONTHS })}</ErrorText>
       )}
-      {plan && scope && (
-        <PlanNotes plan={plan} scope={scope} budget={budget} style={form.choices.style} />
-      )}
+      {plan && <PlanNotes plan={plan} />}
       {hasBreaks && (
         <Segmented
           label={t('planner.yourPlan')}

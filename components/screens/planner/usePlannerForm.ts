@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import { useRangeFields, type RangeFields } from '@/components/forms/useRangeFields';
 import type { PlannerPreset } from '@/components/navigation/routes';
+import { getDefaultRange } from '@/lib/planner/defaultRange';
 import type { PlannerChoices } from '@/lib/planner/plannerChoices';
-import { getDefaultRange } from '@/lib/planner/plannerDefaults';
 import { listSchoolBlocks } from '@/lib/planner/schoolFilter';
 import type { SearchScope } from '@/lib/planner/timeline';
 import { useAccount } from '@/providers/AccountProvider';
@@ -48,7 +48,7 @@ export function usePlannerForm(
   );
 
   function updateChoices(changed: Partial<PlannerChoices>): void {
-    setChoices({ ...choices, ...changed });
+    setChoices((current) => ({ ...current, ...changed }));
     storeChoices(changed);
   }
 

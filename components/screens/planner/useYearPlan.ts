@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import type { LeaveCredit } from '@/lib/account/allocation';
-import { hasOverlap, sortByStart, type DateRange } from '@/lib/calendar/dateRange';
+import { hasOverlap, isSameRange, sortByStart, type DateRange } from '@/lib/calendar/dateRange';
 import { addMonths } from '@/lib/calendar/dates';
 import { getLeaveRange, type Break } from '@/lib/planner/breaks';
+import { listSpendingLimits } from '@/lib/planner/planBudget';
 import { listPlanDeadlines } from '@/lib/planner/planDeadlines';
-import { planYear, type YearPlan } from '@/lib/planner/planYear';
+import { planYear, type PlanRequest, type YearPlan } from '@/lib/planner/planYear';
 import { useAccount } from '@/providers/AccountProvider';
 
 import type { PlannerForm } from './usePlannerForm';
@@ -14,16 +14,16 @@ export const MAX_PLAN_MONTHS = 24;
 
 export interface YearPlanState {
   /** Null while an input is invalid. */
-  plan: (YearPlan & { deadlines: LeaveCredit[] }) | null;
+  plan: (YearPlan & { request: PlanRequest }) | null;
   isRangeTooLong: boolean;
   isKept: (item: Break) => boolean;
   setKept: (item: Break, isKept: boolean) => void;
-  /** Blocks the leave dates of `item`, so that the rest is planned again. */
-  ruleOutBreak: (item: Break) => void;
+  /** Blocks the leave dates of `item`, so that the rest is planned again. Returns the undo. */
+  ruleOutBreak: (item: Break) => () => void;
 }
 
 export function useYearPlan(
-  { scope, choices, updateChoices }: PlannerForm,
+  { scope, choices, updateChoices, preset }: PlannerForm,
   budget: number | null,
 ): YearPlanState {
   const { calendar, ledger } = useAccount();
@@ -33,12 +33,13 @@ export function useYearPlan(
 
   const plan = useMemo(() => {
     if (!scope || budget === null || isRangeTooLong) return null;
-    const deadlines = listPlanDeadlines(ledger, scope);
-    return {
-      ...planYear(calendar, { ...scope, budget, style, summer, christmas, kept, deadlines }),
-      deadlines,
-    };
-  }, [budget, calendar, christmas, isRangeTooLong, kept, ledger, scope, style, summer]);
+    const deadlines = preset
+      ? [{ days: preset.days, deadline: preset.range.to }]
+      : listPlanDeadlines(ledger, scope);
+    const spendingLimits = listSpendingLimits(ledger, scope);
+    const request = { ...scope, budget, style, summer, christmas, kept, deadlines, spendingLimits };
+    return { ...planYear(calendar, request), request };
+  }, [budget, calendar, christmas, isRangeTooLong, kept, ledger, preset, scope, style, summer]);
 
   function setKept(item: Break, isKept: boolean): void {
     const others = kept.filter((range) => !hasOverlap(range, item));
@@ -48,12 +49,12 @@ export function useYearPlan(
   return {
     plan,
     isRangeTooLong,
-    isKept: (item) =>
-      kept.some(({ from, to }) => from === item.leaveDates[0] && to === item.leaveDates.at(-1)),
+    isKept: (item) => kept.some((range) => isSameRange(range, getLeaveRange(item))),
     setKept,
     ruleOutBreak(item) {
       setKept(item, false);
       updateChoices({ blocked: sortByStart([...choices.blocked, getLeaveRange(item)]) });
+      return () => updateChoices({ blocked: choices.blocked });
     },
   };
 }

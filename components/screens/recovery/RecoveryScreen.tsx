@@ -12,6 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useData, type ReadProblem } from '@/providers/DataProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 
+import { KeepReadableButton } from './KeepReadableButton';
+
 interface Props {
   cause: ReadProblem | 'crash';
   onRetry: () => void;
@@ -55,6 +57,7 @@ export function RecoveryScreen({ cause, onRetry }: Props): ReactNode {
         {cause !== 'newerVersion' && (
           <>
             <RestoreButton />
+            {cause === 'invalid' && <KeepReadableButton />}
             <DeleteAllButton label={t('recovery.startOver')} />
           </>
         )}

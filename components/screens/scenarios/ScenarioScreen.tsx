@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useEntryCommands } from '@/components/account/useEntryCommands';
@@ -7,13 +7,16 @@ import { BreakCard } from '@/components/calendar/BreakCard';
 import { Legend } from '@/components/calendar/Legend';
 import { TradeHero } from '@/components/calendar/TradeHero';
 import type { ScreenProps } from '@/components/navigation/routes';
+import { useOpenOverview } from '@/components/navigation/useOpenOverview';
 import { useFeatureGate } from '@/components/premium/useFeatureGate';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/ListScreen';
+import { containsRange } from '@/lib/calendar/dateRange';
 import { getBreakKey, sumBreaks } from '@/lib/planner/breaks';
 import { copyScenarioEntries, type Scenario } from '@/lib/planner/scenario';
+import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useAction } from '@/providers/useAction';
@@ -24,6 +27,8 @@ import { useScenarioBreaks } from './useScenarioBreaks';
 export function ScenarioScreen({ route }: ScreenProps<'Scenario'>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const openOverview = useOpenOverview();
+  const { entries } = useAccount();
   const { createId } = useServices();
   const { items, deleteItem } = useRecordList('scenarios');
   const { bookEntries, listBookingProblems } = useEntryCommands();
@@ -38,11 +43,14 @@ export function ScenarioScreen({ route }: ScreenProps<'Scenario'>): ReactNode {
   });
   const bookScenario = useAction(async (item: Scenario) => {
     await bookEntries(copyScenarioEntries(item, createId));
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Overview' }));
+    openOverview(item.entries[0].from);
   });
   if (!scenario) return null;
 
   const problems = listBookingProblems(scenario.entries);
+  const isBooked = scenario.entries.every((planned) =>
+    entries.some((entry) => containsRange(entry, planned)),
+  );
   const warning = problems.length === 0 ? getOverdraftWarning(scenario.entries) : '';
   return (
     <ListScreen
@@ -78,7 +86,8 @@ export function ScenarioScreen({ route }: ScreenProps<'Scenario'>): ReactNode {
       }
     >
       <TradeHero label={scenario.name} trade={sumBreaks(breaks)} />
-      {problems.length > 0 && (
+      {isBooked && <Banner tone="success" text={t('scenarios.isBooked')} />}
+      {!isBooked && problems.length > 0 && (
         <Banner tone="warning" title={t('scenarios.cannotBook')} text={problems.join('\n')} />
       )}
       {warning !== '' && <Banner tone="warning" text={warning} />}

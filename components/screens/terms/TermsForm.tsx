@@ -1,88 +1,52 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { AccountFormScreen } from '@/components/account/AccountFormScreen';
+import { UsedAfterChangeInput } from '@/components/account/UsedAfterChangeInput';
 import { DateInput } from '@/components/forms/FieldInput';
-import { useDateField } from '@/components/forms/typedFields';
 import { TermsInputs } from '@/components/profile/TermsInputs';
-import { useTermsFields, type TermsFields } from '@/components/profile/useTermsFields';
 import { Banner } from '@/components/ui/Banner';
 import { Hint } from '@/components/ui/Hint';
 import { Segmented } from '@/components/ui/Segmented';
-import { updateProfile, type Account } from '@/lib/account/account';
-import {
-  addTermsChange,
-  correctTerms,
-  getTermsOn,
-  hasSameTerms,
-  proposeContractDays,
-} from '@/lib/account/terms';
-import type { IsoDate } from '@/lib/calendar/dates';
-import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 
-const EDIT_KINDS = ['change', 'correction'] as const;
+import { TermsHistory, type PeriodSelection } from './TermsHistory';
+import { EDIT_KINDS, useTermsForm } from './useTermsForm';
 
-/** Edits the terms in force on `date`. `children` are shown above the fields. */
-export function TermsForm({ date, children }: PropsWithChildren<{ date: IsoDate }>): ReactNode {
+export function TermsForm(selection: PeriodSelection): ReactNode {
   const { t } = useLocale();
-  const { profile } = useAccount();
-  const [stored] = useState(() => getTermsOn(profile, date));
-  const fields = useTermsFields({ ...stored, localHolidays: profile.localHolidays });
-  const [editKind, setEditKind] = useState<(typeof EDIT_KINDS)[number] | null>(null);
-  const changeDate = useDateField(null, { isRequired: true, needsSupportedYear: true });
-
-  const { terms, localHolidays, contractDays } = fields;
-  const hasNewTerms = terms !== null && !hasSameTerms(terms, stored);
-  const isKindMissing = hasNewTerms && editKind === null;
-  const isDatedChange = hasNewTerms && editKind === 'change';
-  const followsProposal =
-    contractDays.isValid && contractDays.value === proposeContractDays(stored, fields.workdays);
-
-  const updateChoices: TermsFields['updateChoices'] = (choices) => {
-    fields.updateChoices(choices);
-    if (choices.workdays && followsProposal)
-      contractDays.setValue(proposeContractDays(stored, choices.workdays));
+  const form = useTermsForm(selection.date);
+  const { fields, storedTerms, editKind } = form;
+  const proposal = {
+    days: storedTerms.contractDays,
+    oldDaysPerWeek: storedTerms.workdays.length,
+    newDaysPerWeek: fields.workdays.length,
+    result: fields.contractDays.value,
   };
 
-  function buildChange(): ((account: Account) => Account) | null {
-    const from = isDatedChange ? changeDate.value : date;
-    if (!terms || !from || isKindMissing) return null;
-    const applyTerms = isDatedChange ? addTermsChange : correctTerms;
-    return (account) =>
-      updateProfile(account, { ...applyTerms(account.profile, from, terms), localHolidays });
-  }
-
-  const applyChange = buildChange();
   return (
     <AccountFormScreen
       title={t('terms.title')}
       isDirty={fields.isDirty}
-      applyChange={applyChange}
-      status={
-        hasNewTerms &&
-        !applyChange && <Hint>{t(isKindMissing ? 'terms.kindMissing' : 'terms.dateMissing')}</Hint>
-      }
+      applyChange={form.applyChange}
+      status={form.isKindMissing && <Hint>{t('terms.kindMissing')}</Hint>}
     >
-      {children}
+      {/* Selecting another period resets the form, so it is disabled once there are edits. */}
+      <TermsHistory {...selection} isDisabled={fields.isDirty} />
       <Segmented
         label={t('terms.question')}
         hint={editKind ? t(`terms.kindHints.${editKind}`) : undefined}
         options={EDIT_KINDS.map((value) => ({ value, label: t(`terms.kinds.${value}`) }))}
         value={editKind}
-        onChange={setEditKind}
+        onChange={form.setEditKind}
       />
-      {editKind === 'change' && <DateInput label={t('inputs.changeDate')} field={changeDate} />}
-      <TermsInputs fields={{ ...fields, updateChoices }} />
-      {terms && followsProposal && terms.contractDays !== stored.contractDays && (
-        <Banner
-          text={t('terms.proposal', {
-            days: stored.contractDays,
-            oldDaysPerWeek: stored.workdays.length,
-            newDaysPerWeek: terms.workdays.length,
-            result: terms.contractDays,
-          })}
-        />
+      {editKind === 'change' && (
+        <DateInput label={t('inputs.changeDate')} field={form.changeDate} />
       )}
+      <TermsInputs fields={fields} />
+      {fields.terms && form.followsProposal && proposal.result !== proposal.days && (
+        <Banner text={t('terms.proposal', proposal)} />
+      )}
+      {form.usedAfterChange && <UsedAfterChangeInput field={form.usedAfterChange} />}
     </AccountFormScreen>
   );
 }

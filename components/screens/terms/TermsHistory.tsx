@@ -17,20 +17,23 @@ import { useLocale } from '@/providers/LanguageProvider';
 import { useAction } from '@/providers/useAction';
 import { useUndoableCommit } from '@/providers/useUndoableCommit';
 
-interface Props {
+export interface PeriodSelection {
   /** Any date of the selected period. */
   date: IsoDate;
   onSelectDate: (date: IsoDate) => void;
 }
 
-/** The periods between dated changes. Requires at least one change. */
-export function TermsHistory({ date, onSelectDate }: Props): ReactNode {
+/** The periods between dated changes. */
+export function TermsHistory({
+  date,
+  onSelectDate,
+  isDisabled,
+}: PeriodSelection & { isDisabled: boolean }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { profile } = useAccount();
   const commitWithUndo = useUndoableCommit();
   const selectedChange = findChangeInForce(profile.changes, date);
-  const initialPeriodEnd = addDays(profile.changes[0].from, -1);
   const describeTerms = (terms: Terms): string =>
     `${describeWorkdays(locale, terms.workdays)} · ${describeStateAndContract(locale, terms)}`;
 
@@ -42,6 +45,9 @@ export function TermsHistory({ date, onSelectDate }: Props): ReactNode {
     });
   });
 
+  if (profile.changes.length === 0) return null;
+
+  const initialPeriodEnd = addDays(profile.changes[0].from, -1);
   return (
     <Card>
       <Text variant="smallStrong">{t('terms.periods')}</Text>
@@ -50,6 +56,7 @@ export function TermsHistory({ date, onSelectDate }: Props): ReactNode {
         label={t('terms.until', { date: initialPeriodEnd })}
         hint={describeTerms(profile)}
         isChecked={!selectedChange}
+        isDisabled={isDisabled}
         onChange={() => onSelectDate(initialPeriodEnd)}
       />
       {profile.changes.map((change) => (
@@ -60,12 +67,14 @@ export function TermsHistory({ date, onSelectDate }: Props): ReactNode {
               label={t('terms.from', { date: change.from })}
               hint={describeTerms(change)}
               isChecked={change === selectedChange}
+              isDisabled={isDisabled}
               onChange={() => onSelectDate(change.from)}
             />
           </Column>
           <IconButton
             icon="trash-2"
             color="danger"
+            isDisabled={isDisabled}
             label={t('terms.deleteChange', { date: change.from })}
             onPress={() => deleteChange(change)}
           />

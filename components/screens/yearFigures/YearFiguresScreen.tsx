@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AccountFormScreen } from '@/components/account/AccountFormScreen';
+import {
+  UsedAfterChangeInput,
+  useUsedAfterChangeField,
+} from '@/components/account/UsedAfterChangeInput';
 import { useDaysField } from '@/components/forms/typedFields';
 import { areValid, hasEdits } from '@/components/forms/useField';
 import type { ScreenProps } from '@/components/navigation/routes';
@@ -22,17 +26,27 @@ export function YearFiguresScreen({ route }: ScreenProps<'YearFigures'>): ReactN
   const entitlement = useDaysField(stored.entitlement);
   const carriedOver = useDaysField(stored.carriedOver);
   const usedBefore = useDaysField(stored.usedBefore || null);
+  const usedAfterChange = useUsedAfterChangeField(stored.usedAfterChange, usedBefore.value ?? 0);
   const deadline = useDeadlineFields(stored);
   const adjustment = useAdjustmentFields(stored);
 
   const withoutOverrides = updateLeaveYear(account, year, { entitlement: null, carriedOver: null });
   const computed = getLedgerYear(calculateLedger(withoutOverrides, today, calendar), year);
-  const fields = [entitlement, carriedOver, usedBefore, deadline, adjustment];
+  const needsSplit = computed.derivation.periods.length > 1 && usedAfterChange.usedBefore > 0;
+  const fields = [
+    entitlement,
+    carriedOver,
+    usedBefore,
+    deadline,
+    adjustment,
+    ...(needsSplit ? [usedAfterChange] : []),
+  ];
   const figures = {
     entitlement: entitlement.value,
     carriedOver: carriedOver.value,
     carryExpiry: deadline.value,
     usedBefore: usedBefore.value ?? 0,
+    usedAfterChange: usedAfterChange.value ?? 0,
     adjustment: adjustment.value,
     adjustmentNote: adjustment.note.value ?? '',
   };
@@ -62,6 +76,7 @@ export function YearFiguresScreen({ route }: ScreenProps<'YearFigures'>): ReactN
         defaultDays={0}
         field={usedBefore}
       />
+      {needsSplit && <UsedAfterChangeInput field={usedAfterChange} />}
       <AdjustmentInputs fields={adjustment} />
     </AccountFormScreen>
   );

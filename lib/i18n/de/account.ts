@@ -11,7 +11,7 @@ export const account = {
     noEffect: 'Dein Urlaubskonto bleibt, wie es ist.',
     sum: {
       credits: '{{entitlement, number}} Anspruch + {{carriedOver, number}} Übertrag',
-      adjustment: '{{sign}} {{days, number}} Korrektur',
+      adjustment: '{{sign}} {{days, number}} Anpassung',
       debits: '− {{taken, number}} genommen − {{planned, number}} geplant',
       lapsed: '− {{days, number}} verfallen',
     },
@@ -27,8 +27,9 @@ export const account = {
     currentBreak: 'Du hast gerade frei',
   },
   alerts: {
-    carryTitle_one: '{{count, number}} Tag Resturlaub verfällt nach dem {{deadline, dayMonth}}',
-    carryTitle_other: '{{count, number}} Tage Resturlaub verfallen nach dem {{deadline, dayMonth}}',
+    carryTitle_one: '{{count, number}} Tag Resturlaub gilt nur noch bis {{deadline, dayMonth}}',
+    carryTitle_other:
+      '{{count, number}} Tage Resturlaub gelten nur noch bis {{deadline, dayMonth}}',
     carryCovered:
       'Dein Resturlaub ist bis zur Frist am {{deadline, dayMonth}} vollständig genommen oder verplant.',
     employerWarning:
@@ -37,42 +38,45 @@ export const account = {
     countdown_other: 'Die Frist endet in {{count}} Tagen.',
     lastDay: 'Heute ist der letzte Tag.',
     planDays: 'Tage verplanen',
-    remind: 'Erinnere mich',
-    yearEndTitle: 'Noch {{days, days}} Urlaub offen bis zum {{deadline, dayMonth}}',
+    remind: 'Erinnern',
+    yearEndTitle: 'Noch {{days, days}} bis {{deadline, dayMonth}} zu verplanen',
     yearEndText:
       'Urlaub wandert nicht von selbst ins neue Jahr, dafür braucht es einen Grund oder eine Vereinbarung. Er verfällt aber nur nach einem klaren Hinweis deines Arbeitgebers.',
     joinerText:
-      'Weil du in diesem Jahr angefangen hast, gilt dein Teilurlaub noch das ganze Jahr {{nextYear}}, wenn du das vor dem Jahreswechsel verlangst (§ 7 Abs. 3 BUrlG).',
+      'Weil du in diesem Jahr angefangen hast, gilt dein Teilurlaub noch bis Ende {{nextYear}}, wenn du das vor dem Jahreswechsel beantragst.',
     requestCarry: 'Übertrag beantragen',
-    hasAsked: 'Habe ich verlangt',
+    hasAsked: 'Schon beantragt',
     yearEndAgreed: 'Übertrag ins Jahr {{nextYear}}: {{days, days}}, {{validity}}.',
-    lapsedTitle_one: '{{count, number}} Tag ist nach dem {{deadline, dayMonth}} verfallen',
-    lapsedTitle_other: '{{count, number}} Tage sind nach dem {{deadline, dayMonth}} verfallen',
+    lapsedTitle_one: '{{count, number}} Tag ist mit Ablauf des {{deadline, dayMonth}} verfallen',
+    lapsedTitle_other:
+      '{{count, number}} Tage sind mit Ablauf des {{deadline, dayMonth}} verfallen',
     keepDays: 'Tage behalten',
     overdraftTitle: 'Um {{days, days}} überzogen',
     overdraftText:
-      'Du hast mehr Urlaub eingetragen, als dir zu diesen Terminen zusteht. Ein Minus wird nicht ins nächste Jahr übertragen.',
+      'Du hast mehr Urlaub eingetragen, als dir zusteht. Ein Minus wird nicht ins nächste Jahr übertragen.',
     payoutTitle: '{{days, days}} zur Abgeltung',
     payoutText:
-      'Dein letzter Tag ist der {{endDate, date}}. Urlaub, den du bis dahin nicht nehmen kannst, muss ausgezahlt werden.',
+      'Urlaub, der an deinem letzten Tag ({{endDate, date}}) noch offen ist, muss ausgezahlt werden.',
     openPayout: 'Abgeltung berechnen',
     waitingTitle: 'Wartezeit bis {{lastDate, date}}',
     waitingText:
-      'Der volle Anspruch entsteht am Tag danach. Endet der Job vorher, bekommst du ein Zwölftel für jeden vollen Monat.',
+      'Der volle Anspruch entsteht am Tag danach. Urlaub bis dahin sprichst du mit deinem Arbeitgeber ab. Endet der Job vorher, bekommst du ein Zwölftel je vollem Monat.',
     pendingCarry:
       'Dein Rest aus {{previousYear}} kommt erst nach dem Jahreswechsel dazu. Stand heute: {{days, days}}.',
     unconfirmedTitle: 'Hast du diesen Urlaub genommen?',
-    unconfirmedText_one: '{{range}} ist noch als geplant eingetragen.',
+    unconfirmedText_one: 'Dein Urlaub ({{range}}) steht noch auf „Geplant“.',
     unconfirmedText_other: '{{count}} vergangene Einträge stehen noch auf „Geplant“.',
     confirm: 'Als genommen markieren',
     confirmed: 'Als genommen markiert.',
+    employmentEnded: 'Dein Arbeitsverhältnis endete am {{endDate, date}}',
+    employmentEndedText: 'Trag deinen neuen Job ein, um wieder Urlaub zu zählen und zu planen.',
   },
   statement: {
     title: 'Kontoauszug {{year}}',
     lines: {
       entitlement: 'Anspruch',
       carriedOver: 'Übertrag',
-      adjustment: 'Korrektur',
+      adjustment: 'Anpassung',
       usedBefore: 'Genommen, ohne Datum',
       taken: 'Genommen',
       planned: 'Geplant',
@@ -91,18 +95,21 @@ export const account = {
     computedHint: 'Leer lassen für den berechneten Wert: {{days, days}}.',
     reset: '{{name}} zurücksetzen',
     carriedOver: 'Resturlaub aus {{previousYear}}',
-    usedBefore: '{{year}} schon genommene Tage',
+    usedBefore: 'Bereits genommene Urlaubstage {{year}}',
     usedBeforeHint: 'Urlaub, den du nicht einzeln mit Datum eintragen willst.',
-    deadline: 'Resturlaub verfällt nach dem',
+    deadline: 'Frist für den Resturlaub',
     deadlineKinds: {
       statutory: '31. März',
-      date: 'Anderer Tag',
-      never: 'Nie',
+      date: 'Datum',
+      never: 'Unbefristet',
     },
     deadlineDate: 'Resturlaub gültig bis',
     adjustmentHint: 'Für Elternzeit, unbezahlten Urlaub oder Urlaub vom früheren Arbeitgeber',
     adjustmentDays: 'Anzahl der Tage',
     fewerDays: 'Abziehen',
     moreDays: 'Hinzufügen',
+    usedAfterChange: 'Davon nach dem Wechsel genommen',
+    usedAfterChangeHint:
+      'Du hast {{days, days}} als schon genommen angegeben. Tage vor dem Wechsel zählen nach deiner alten Woche.',
   },
 };

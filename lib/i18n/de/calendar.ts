@@ -79,12 +79,12 @@ export const calendar = {
     },
     filters: {
       any: 'Egal',
-      only: 'Nur dann',
-      avoid: 'Meiden',
+      only: 'In den Ferien',
+      avoid: 'Außerhalb',
     },
     filterSummaries: {
-      only: 'nur in den Schulferien',
-      avoid: 'außerhalb der Schulferien',
+      only: 'nur in den Schulferien ({{state}})',
+      avoid: 'außerhalb der Schulferien ({{state}})',
     },
     knownUntil: 'Die Schulferien sind bis zum {{date, date}} bekannt.',
     notKnown: 'Die Schulferien nach dem {{date, date}} sind nicht bekannt.',

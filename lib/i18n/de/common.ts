@@ -22,6 +22,7 @@ export const common = {
     dayUnit_other: 'Tage',
     leaveDays_one: '{{count, number}} Urlaubstag',
     leaveDays_other: '{{count, number}} Urlaubstage',
+    saved: 'Gespeichert.',
   },
   tabs: {
     Overview: 'Übersicht',
@@ -53,7 +54,8 @@ export const common = {
     notBefore: 'Das früheste Datum ist der {{date, date}}.',
     firstDay: 'Erster Tag',
     lastDay: 'Letzter Tag',
-    incomplete: 'Füll die Felder oben aus oder korrigiere sie.',
+    incomplete: 'Oben fehlt noch eine Angabe oder ist ungültig.',
+    missingYear: 'Ergänze das Jahr.',
   },
   discard: {
     title: 'Änderungen verwerfen?',

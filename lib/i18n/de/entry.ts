@@ -3,7 +3,7 @@ export const entry = {
     add: 'Urlaub eintragen',
     edit: 'Urlaub bearbeiten',
     deleted: 'Urlaub gelöscht.',
-    pickDates: 'Tippe auf den ersten und den letzten Tag oder gib die Daten ein.',
+    pickDates: 'Tippe auf den ersten und den letzten Tag.',
     workingDays_one: '{{count, number}} Arbeitstag',
     workingDays_other: '{{count, number}} Arbeitstage',
     status: 'Status',
@@ -19,10 +19,8 @@ export const entry = {
     outsideEmployment:
       'Außerhalb deines Arbeitsverhältnisses und nicht angerechnet: {{days, days}}.',
     overdraft: 'Damit überziehst du dein Konto {{year}} um {{days, days}}.',
-    amongUndated_one:
-      'Das ist der {{count, number}} Tag, den ich schon als genommen angegeben habe',
-    amongUndated_other:
-      'Das gehört zu den {{count, number}} Tagen, die ich schon als genommen angegeben habe',
+    amongUndated_one: 'Das ist der {{count, number}} bereits genommene Tag',
+    amongUndated_other: 'In den {{count, number}} bereits genommenen Tagen enthalten',
     withIllness: 'mit Krankheit',
     notCharged: 'nicht angerechnet',
     shareOfYear: 'Anteil {{year}}',
@@ -38,8 +36,9 @@ export const entry = {
     problems: {
       overlap: 'Das überschneidet sich mit deinem Urlaub vom {{entry}}.',
       noWorkingDays: 'In diesem Zeitraum liegt kein Arbeitstag.',
-      sickOutsideLeave: 'Gib nur die Krankheitstage an, die in diesem Urlaub liegen.',
+      sickOutsideLeave: 'Die Krankheit fällt nicht in diesen Urlaub.',
       outsideEmployment: 'Das liegt außerhalb deines Arbeitsverhältnisses.',
     },
+    saved: 'Im Jahr {{year}} eingetragen: {{range}}.',
   },
 };

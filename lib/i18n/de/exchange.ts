@@ -59,6 +59,9 @@ export const exchange = {
     rawDataHint: 'Sichere zuerst die Rohdaten. Sie enthalten alles Gespeicherte als Text.',
     saveRawData: 'Rohdaten speichern',
     startOver: 'Neu anfangen',
+    keepReadable: 'Lesbare Daten behalten',
+    readable: 'Das bleibt erhalten',
+    keepReadableText: 'Der beschädigte Teil wird endgültig gelöscht.',
   },
   export: {
     title: '{{year}} teilen',
@@ -75,7 +78,7 @@ export const exchange = {
     chooseEntries: 'Welchen Urlaub willst du beantragen?',
     requestPrivacy: 'Deine Notizen und Krankheitstage stehen nicht im Text.',
     carryRequestHint:
-      'Für den Übertrag braucht es dringende betriebliche oder persönliche Gründe oder eine Vereinbarung. Ergänze deinen Grund vor dem Senden.',
+      'Für den Übertrag braucht es dringende betriebliche oder persönliche Gründe oder eine Vereinbarung.',
     joinerRequestHint: 'Schick das vor dem Jahreswechsel ab. Einen Grund musst du nicht nennen.',
     textLanguage: 'Sprache des Textes',
     shareText: 'Text teilen',
@@ -97,6 +100,8 @@ export const exchange = {
       balance: 'Stand',
       note: 'Notiz',
     },
+    calendarHint: 'Öffne die Datei mit deiner Kalender-App, um die Termine zu übernehmen.',
+    reason: 'Dein Grund (optional)',
   },
   letters: {
     greeting: 'Guten Tag,',
@@ -105,10 +110,11 @@ export const exchange = {
     halfDay: 'am {{date, dayMonth}} ein halber Tag',
     total: 'Insgesamt: {{days, days}}.',
     carryRequest:
-      'aus dem Jahr {{year}} habe ich noch {{days, days}} Urlaub, den ich bis zum Jahresende nicht nehmen kann. Ich bitte darum, diesen Urlaub in das Jahr {{nextYear}} zu übertragen, und werde ihn bis zum {{newDeadline, date}} nehmen (§ 7 Abs. 3 BUrlG).',
+      'meinen Resturlaub aus {{year}} ({{days, days}}) kann ich bis zum Jahresende nicht mehr nehmen. Ich bitte darum, ihn auf {{nextYear}} zu übertragen, und werde ihn bis zum {{newDeadline, date}} nehmen (§ 7 Abs. 3 BUrlG).',
     joinerCarryRequest:
       'aus dem Jahr {{year}} habe ich noch {{days, days}} Teilurlaub. Ich verlange hiermit, ihn auf das Kalenderjahr {{nextYear}} zu übertragen (§ 7 Abs. 3 Satz 4 BUrlG).',
     confirmation: 'Ich bitte um eine kurze Bestätigung.',
     closing: 'Mit freundlichen Grüßen',
+    reason: 'Begründung: {{reason}}',
   },
 };

@@ -6,6 +6,8 @@ export const law = {
     collectiveDeviations:
       'Ein Tarifvertrag kann außerdem Zwölftelung, Fristen und Entgelt anders regeln.',
     notAdvice: 'Langfrei informiert und ist keine Rechtsberatung.',
+    abbreviations:
+      'BUrlG steht für Bundesurlaubsgesetz. Tippe auf eine Quelle, um den amtlichen Text zu lesen.',
   },
   steps: {
     statutoryMinimum: {
@@ -63,7 +65,7 @@ export const law = {
     },
     joinedLate: {
       formula: 'Ein Zwölftel je Monat',
-      reason: 'Der volle Anspruch entstünde erst nach {{year}}',
+      reason: 'Der volle Anspruch entsteht {{year}} noch nicht',
     },
     leftEarly: {
       formula: 'Ein Zwölftel je Monat',
@@ -96,7 +98,7 @@ export const law = {
     },
     previousYearDeducted: {
       formula: '{{total, number}} − {{previous, number}} = {{result, number}}',
-      reason: 'Abzüglich des Anteils aus dem Vorjahr',
+      reason: 'Abzüglich der Zwölftel, die ins Vorjahr fallen',
     },
     statutoryFloor: {
       formula: '{{minimum, number}} statt {{days, number}}',
@@ -125,7 +127,7 @@ export const law = {
     },
     earnedAdded: {
       formula: '{{days, number}} + {{earned, number}} = {{result, number}}',
-      reason: 'Schon erworbene Tage behalten ihre Zahl und ihr Entgelt',
+      reason: 'Bereits erworbene Tage bleiben ungekürzt und werden wie bisher vergütet',
     },
     takenAheadConverted: {
       formula: '{{days, number}} × {{newDaysPerWeek}} ÷ {{oldDaysPerWeek}} = {{result, number}}',
@@ -133,12 +135,11 @@ export const law = {
     },
     takenAheadDeducted: {
       formula: '{{days, number}} − {{converted, number}} = {{result, number}}',
-      reason: 'Sie zählen gegen den späteren Abschnitt',
+      reason: 'Sie werden auf die Zeit nach dem Wechsel angerechnet',
     },
     takenAheadRevalued: {
       formula: '{{days, number}} + {{ahead, number}} − {{converted, number}} = {{result, number}}',
-      reason:
-        'Das Konto führt diese Tage ungekürzt, deshalb fließt der Unterschied in den Anspruch',
+      reason: 'Ausgleich, weil diese Tage im Konto voll abgezogen werden',
     },
     threeSalaries: {
       formula: '3 × {{salary, money}} = {{result, money}}',
@@ -154,11 +155,11 @@ export const law = {
     },
     plannedAdded: {
       formula: '{{days, number}} + {{extra, number}} = {{result, number}}',
-      reason: 'Geplante, nie genommene Tage',
+      reason: 'Geplante, nicht genommene Tage',
     },
     lapsedAdded: {
       formula: '{{days, number}} + {{extra, number}} = {{result, number}}',
-      reason: 'Ohne Hinweis des Arbeitgebers verfallen Tage nicht',
+      reason: 'Ohne Hinweis des Arbeitgebers verfällt Urlaub nicht',
     },
     payoutTotal: {
       formula: '{{earnings, money}} × {{days, number}} ÷ {{workdayCount}} = {{result, money}}',

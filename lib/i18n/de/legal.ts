@@ -9,7 +9,7 @@ export const legal = {
     agreementsTitle: 'Tarifverträge',
     storageTitle: 'Was wo gespeichert wird',
     storage:
-      'Profil, Urlaub, Szenarien, Ergebnisse, Einstellungen und Kaufstatus liegen nur auf diesem Gerät. Es gibt kein Konto und keinen Server. Die Daten verlassen das Gerät nur, wenn du etwas teilst, oder mit der Datensicherung deines Geräts. „Alle Daten löschen“ entfernt alles außer dem Kaufstatus.',
+      'Profil, Urlaub, Szenarien, Ergebnisse, Einstellungen und Kaufstatus liegen nur auf diesem Gerät. Es gibt keine Anmeldung und keinen Server. Die Daten verlassen das Gerät nur, wenn du etwas teilst, oder mit der Datensicherung deines Geräts. „Alle Daten löschen“ entfernt alles außer dem Kaufstatus.',
     adsTitle: 'Werbung und Kauf',
     ads: 'Die kostenlose Version kann Werbung zeigen, wenn du das erlaubst. Werbepartner dürfen dann Gerätekennungen und Angaben zur Einwilligung verarbeiten; deine Einträge bekommen sie nicht. Einen Kauf wickelt der App-Store nach seinen eigenen Bedingungen ab.',
     sourcesTitle: 'Quellen',

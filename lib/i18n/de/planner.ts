@@ -24,19 +24,20 @@ export const planner = {
     find: 'Suchen',
     options: 'Zeitraum und Optionen',
     rangeTooLong: 'Ein Jahresplan umfasst höchstens {{months}} Monate. Verkürze den Zeitraum.',
-    blocked: 'Zeiten ohne Urlaub',
+    blocked: 'Sperrzeiten',
     blockedFrom: 'Gesperrt von',
     blockedTo: 'Gesperrt bis',
     block: 'Zeitraum sperren',
     blockedCount_one: '{{count}} Sperrzeit',
     blockedCount_other: '{{count}} Sperrzeiten',
-    preset: 'Du planst nur, was bis zum {{deadline, dayMonth}} genommen sein muss: {{days, days}}.',
-    clearPreset: 'Ganzen Urlaub planen',
+    preset:
+      'Bis zum {{deadline, dayMonth}} zu nehmen: {{days, days}}. Dieser Plan reicht nur bis dahin.',
+    clearPreset: 'Gesamten Urlaub planen',
     book: 'Buchen',
     bookAll: 'Alle buchen',
     isBooked: 'Gebucht',
     booked_one: 'Gebucht: {{range}}.',
-    booked_other: '{{count}} Einträge gebucht.',
+    booked_other: '{{count}} Urlaubszeiträume gebucht.',
     select: 'Merken',
     otherLengths_one: '{{count}} weitere Variante',
     otherLengths_other: '{{count}} weitere Varianten',
@@ -44,13 +45,14 @@ export const planner = {
     plainBreaks: 'Ohne Feiertag',
     noResults: 'Kein Vorschlag',
     noBridges:
-      'Mit so vielen Tagen lässt sich in diesem Zeitraum kein Feiertag überbrücken, und für eine ganze Woche reichen sie nicht. Nimm mehr Tage oder einen längeren Zeitraum.',
+      'Damit lässt sich in diesem Zeitraum kein Feiertag überbrücken, und für eine ganze Woche reicht es nicht. Verlängere den Zeitraum oder plane im Jahresplan lange Wochenenden.',
     noBudget:
       'Es sind keine Tage mehr zu verplanen. Erhöhe die Zahl oder wähle einen Zeitraum in einem anderen Jahr.',
     emptyPlan:
-      'Mit so vielen Tagen passt keine Auszeit dieses Stils in den Zeitraum. Versuch einen anderen Stil, mehr Tage oder einen längeren Zeitraum.',
+      'Keine Auszeit dieses Stils passt zu den Urlaubstagen und dem Zeitraum. Versuch einen anderen Stil, mehr Tage oder einen längeren Zeitraum.',
     scopeProblems: {
-      outsideEmployment: 'Dieser Zeitraum liegt außerhalb deines Arbeitsverhältnisses.',
+      outsideEmployment:
+        'Dieser Zeitraum liegt außerhalb deines Arbeitsverhältnisses. Einen neuen Job trägst du unter Einstellungen, Arbeitsverhältnis ein.',
       noWorkdays: 'In diesem Zeitraum hast du schon durchgehend frei.',
       allBlocked:
         'Deine Sperrzeiten und die Auswahl zu den Schulferien schließen jeden Arbeitstag in diesem Zeitraum aus.',
@@ -66,7 +68,7 @@ export const planner = {
       balanced: 'Kurze und lange Auszeiten, übers Jahr verteilt.',
       bridges: 'Nur Auszeiten, die sich dank Feiertag lohnen.',
       weekends: 'So viele lange Wochenenden wie möglich.',
-      long: 'Wenige Auszeiten ab zwei Wochen.',
+      long: 'Wenige Auszeiten von mindestens zwei Wochen.',
     },
     wishesTitle: 'Wünsche',
     wishes: {
@@ -87,10 +89,6 @@ export const planner = {
       '{{count, number}} Tag mit Frist {{deadline, dayMonth}} ist rechtzeitig eingeplant.',
     deadlineMet_other:
       '{{count, number}} Tage mit Frist {{deadline, dayMonth}} sind rechtzeitig eingeplant.',
-    deadlineMissed_one:
-      '{{count, number}} Tag mit Frist {{deadline, dayMonth}} ist nicht eingeplant: Dafür reichen die gewählten Tage oder die offenen Termine nicht.',
-    deadlineMissed_other:
-      '{{count, number}} Tage mit Frist {{deadline, dayMonth}} sind nicht eingeplant: Dafür reichen die gewählten Tage oder die offenen Termine nicht.',
     leftover_one: '{{count, number}} Tag bleibt übrig.',
     leftover_other: '{{count, number}} Tage bleiben übrig.',
     leftoverReasons: {
@@ -105,7 +103,14 @@ export const planner = {
     },
     keep: 'Behalten',
     ruleOut: 'Ausschließen',
-    ruledOut: '{{range}} ist jetzt gesperrt. Unter „Zeitraum und Optionen“ kannst du das aufheben.',
+    ruledOut: '{{range}} ist jetzt eine Sperrzeit.',
+    blockPending: 'Der Zeitraum gilt erst, wenn du ihn sperrst.',
+    deadlineBeyondBudget:
+      'Danach noch bis {{deadline, dayMonth}} zu nehmen: {{days, days}}. Buche diesen Plan und verplane dann den Rest.',
+    deadlineMissed:
+      'Bis zum {{deadline, dayMonth}} kommen zu wenige Arbeitstage infrage. Nicht unterzubringen: {{days, days}}.',
+    keptDropped:
+      'Die Auszeit vom {{range}}, die du behalten wolltest, passt nicht mehr zu den Urlaubstagen und dem Zeitraum.',
   },
   scenarios: {
     title: 'Szenarien',
@@ -132,5 +137,6 @@ export const planner = {
     daysOff: 'Freie Tage',
     longestBreak: 'Längste Auszeit',
     ratio: 'Freie Tage je Urlaubstag',
+    isBooked: 'Dieses Szenario ist schon gebucht.',
   },
 };

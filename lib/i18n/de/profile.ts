@@ -8,9 +8,11 @@ export const profile = {
       'Nur Tage, die du bis zum 31. März genommen hast oder die noch gelten.',
     startDateHint: 'Optional. Wichtig, wenn du dieses oder letztes Jahr angefangen hast.',
     privacy:
-      'Kein Konto, kein Server: Deine Angaben bleiben auf diesem Gerät. Du kannst später alles ändern.',
+      'Keine Anmeldung, kein Server: Deine Angaben bleiben auf diesem Gerät. Du kannst später alles ändern.',
     start: 'Los geht’s',
     stateMissing: 'Wähle zuerst dein Bundesland.',
+    startAfterUsedDays:
+      'In einem künftigen Job hast du noch keinen Urlaub genommen. Gib den Eintritt in deinen jetzigen Job an oder lösche die genommenen Tage.',
   },
   profile: {
     state: 'Bundesland',
@@ -27,14 +29,14 @@ export const profile = {
     contractDaysHint: 'Optional. Ohne Angabe gilt der gesetzliche Mindesturlaub.',
     contractWeeks_one: 'Das ist {{count, number}} Woche bei einer {{daysPerWeek}}-Tage-Woche.',
     contractWeeks_other: 'Das sind {{count, number}} Wochen bei einer {{daysPerWeek}}-Tage-Woche.',
-    otherWeek: 'Gilt die Zahl für eine andere Woche?',
+    otherWeek: 'Geht dein Vertrag von einer anderen Woche aus?',
     otherWeekText:
       'Verträge nennen den Urlaub oft für eine Vollzeitwoche. „Werktage“ steht für eine Sechs-Tage-Woche.',
     convertFromWeek: 'Für {{week}} Tage: {{days, number}} übernehmen',
     statutoryMinimum: 'Gesetzlicher Mindesturlaub',
     twelfthsClause: 'Mein Vertrag hat eine Zwölftelregelung',
     twelfthsClauseHint:
-      'Danach gibt es den Urlaub im Ein- und Austrittsjahr nur anteilig („pro rata temporis“).',
+      'Im Ein- und Austrittsjahr gibt es den Urlaub dann nur anteilig („pro rata temporis“).',
   },
   settings: {
     week: 'Deine Arbeitswoche',
@@ -54,7 +56,6 @@ export const profile = {
       change: 'Urlaub vor diesem Datum bleibt so gezählt, wie er ist.',
       correction: 'Die bisherige Angabe war falsch. Früherer Urlaub wird neu gezählt.',
     },
-    dateMissing: 'Gib oben an, ab wann die Änderung gilt.',
     proposal:
       'Auf deine neue Woche umgerechnet: {{days, number}} × {{newDaysPerWeek}} ÷ {{oldDaysPerWeek}} = {{result, days}}. Überschreib die Zahl, wenn dein Vertrag etwas anderes sagt.',
     periods: 'Zeitraum, den du bearbeitest',
@@ -72,7 +73,7 @@ export const profile = {
     newJob: 'Neuer Job',
     newJobSummary: 'Neues Konto beginnen, Einträge behalten',
     newJobText:
-      'Das Konto beginnt neu. Resturlaub, schon genommene Tage und Korrekturen des alten Jobs werden gelöscht, ebenso seine Änderungen, spätere eigene freie Tage und die Regel für Heiligabend und Silvester. Frühere Einträge bleiben, zählen aber nicht mehr.',
+      'Das Konto beginnt neu. Frühere Einträge bleiben, zählen aber nicht mehr. Gelöscht werden:\n• Resturlaub, genommene Tage, Anpassungen\n• datierte Änderungen im Profil\n• künftige eigene freie Tage\n• die Regel für Heiligabend und Silvester',
     newJobInFuture:
       'Nach dem Speichern siehst du das Konto deines jetzigen Jobs nicht mehr. Brauchst du es noch, trag unter Arbeitsverhältnis den letzten Tag ein und komm zum Start des neuen Jobs wieder.',
   },
@@ -92,7 +93,7 @@ export const profile = {
     title: 'Freie Tage',
     summary: 'Heiligabend, Silvester, eigene freie Tage',
     evesText:
-      'Laut Gesetz sind Heiligabend und Silvester normale Arbeitstage. Wie viel Urlaub kosten sie bei dir?',
+      'Laut Gesetz sind Heiligabend und Silvester normale Arbeitstage. Wie viel Urlaub kosten sie bei dir? Deine Angabe gilt für alle Jahre, auch für vergangene.',
     christmasEve: 'Heiligabend',
     newYearsEve: 'Silvester',
     fullDay: 'Ganzer Tag',

@@ -4,8 +4,8 @@ export const account = {
     daysLeft_one: 'day left',
     daysLeft_other: 'days left',
     validUntil: 'valid until {{deadline, date}}',
-    noDeadline: 'valid without a deadline',
-    yearCost: '{{year}} pays {{days, days}}.',
+    noDeadline: 'valid indefinitely',
+    yearCost: 'From your {{year}} account: {{days, days}}.',
     remainingIn: 'Days left in {{year}}',
     effect: 'What this changes',
     noEffect: 'Your balances stay as they are.',
@@ -20,7 +20,8 @@ export const account = {
     openStatement: 'View statement',
     entries: 'Your leave in {{year}}',
     emptyTitle: 'No leave recorded yet',
-    emptyText: 'Add what you have in mind, or let the planner find the longest breaks.',
+    emptyText:
+      'Add what you have in mind, or find bridge days: workdays that join a public holiday to a weekend.',
     findBridges: 'Find bridge days',
     nextBreak_one: 'Next break, from tomorrow',
     nextBreak_other: 'Next break, in {{count}} days',
@@ -40,9 +41,9 @@ export const account = {
     remind: 'Remind me',
     yearEndTitle: '{{days, days}} still to take by {{deadline, dayMonth}}',
     yearEndText:
-      'Carrying over is no automatic right: it takes a reason or an agreement. Leave lapses only after your employer’s clear warning.',
+      'Leave does not carry over automatically: you need a reason or an agreement. It lapses only after your employer’s clear warning.',
     joinerText:
-      'As you joined this year, your part leave lasts all of {{nextYear}} if you ask for that before New Year (§ 7 Abs. 3 BUrlG).',
+      'As you joined this year, you can keep your pro-rata leave until the end of {{nextYear}} if you ask before New Year.',
     requestCarry: 'Ask to carry over',
     hasAsked: 'I have asked',
     yearEndAgreed: 'To be carried into {{nextYear}}: {{days, days}}, {{validity}}.',
@@ -51,21 +52,22 @@ export const account = {
     keepDays: 'Keep the days',
     overdraftTitle: 'Overdrawn by {{days, days}}',
     overdraftText:
-      'Your leave exceeds the days that are valid on its dates. An overdraft is not carried into the next year.',
+      'You have entered more leave than is available. An overdraft is not carried into the next year.',
     payoutTitle: '{{days, days}} due for payout',
-    payoutText:
-      'Your last day is {{endDate, date}}. Leave that cannot be taken by then must be paid out.',
+    payoutText: 'Leave that is still unused on your last day, {{endDate, date}}, must be paid out.',
     openPayout: 'Calculate payout',
     waitingTitle: 'Waiting period until {{lastDate, date}}',
     waitingText:
-      'Your full claim begins the day after. If the job ends before that, you get a twelfth for each full month.',
+      'You get your full entitlement the day after. Until then, agree any leave with your employer; if the job ends sooner, you get a twelfth per full month.',
     pendingCarry:
       'What is left of {{previousYear}} is added once that year has ended. At present that is {{days, days}}.',
     unconfirmedTitle: 'Did you take this leave?',
-    unconfirmedText_one: '{{range}} is still marked as planned.',
+    unconfirmedText_one: 'Your leave of {{range}} is still marked as planned.',
     unconfirmedText_other: '{{count}} past entries are still marked as planned.',
     confirm: 'Mark as taken',
     confirmed: 'Marked as taken.',
+    employmentEnded: 'Your employment ended on {{endDate, date}}',
+    employmentEndedText: 'Enter your new job to count and plan leave again.',
   },
   statement: {
     title: 'Statement {{year}}',
@@ -81,7 +83,7 @@ export const account = {
     },
     balance: '{{days, number}} left',
     typed: 'typed by you',
-    derivation: 'How your entitlement arises',
+    derivation: 'How your entitlement is calculated',
     overridden:
       'You typed an entitlement of {{typed, number}}. From your profile it would be {{computed, number}}, as shown below.',
   },
@@ -92,8 +94,8 @@ export const account = {
     reset: 'Reset {{name}}',
     carriedOver: 'Days carried over from {{previousYear}}',
     usedBefore: 'Days already used in {{year}}',
-    usedBeforeHint: 'Leave that you do not want to enter date by date.',
-    deadline: 'Carried-over days lapse after',
+    usedBeforeHint: 'Days taken so far that you do not enter with dates.',
+    deadline: 'Deadline for carried-over days',
     deadlineKinds: {
       statutory: '31 March',
       date: 'Other date',
@@ -104,5 +106,8 @@ export const account = {
     adjustmentDays: 'Number of days',
     fewerDays: 'Deduct',
     moreDays: 'Add',
+    usedAfterChange: 'Of which taken after the change',
+    usedAfterChangeHint:
+      'You entered {{days, days}} as already used. Days before the change count by your old week.',
   },
 };

@@ -22,6 +22,7 @@ export const common = {
     dayUnit_other: 'days',
     leaveDays_one: '{{count, number}} leave day',
     leaveDays_other: '{{count, number}} leave days',
+    saved: 'Saved.',
   },
   tabs: {
     Overview: 'Overview',
@@ -53,6 +54,7 @@ export const common = {
     firstDay: 'First day',
     lastDay: 'Last day',
     incomplete: 'Fill in or correct the fields above.',
+    missingYear: 'Add the year.',
   },
   discard: {
     title: 'Discard your changes?',

@@ -35,8 +35,9 @@ export const entry = {
     problems: {
       overlap: 'This overlaps your leave of {{entry}}.',
       noWorkingDays: 'These dates hold no working day.',
-      sickOutsideLeave: 'Enter only the days of illness that lie within this leave.',
+      sickOutsideLeave: 'The illness does not fall within this leave.',
       outsideEmployment: 'This lies outside your employment.',
     },
+    saved: 'Saved in {{year}}: {{range}}.',
   },
 };

@@ -20,7 +20,7 @@ export const exchange = {
     restored: 'Backup restored.',
     nothingChanged: 'Nothing was changed.',
     problems: {
-      tooLarge: 'This file is larger than {{megabytes}} MB, so it is no Langfrei backup.',
+      tooLarge: 'This file is larger than {{megabytes}} MB, so it cannot be a Langfrei backup.',
       unreadable: 'The file could not be opened.',
       empty: 'This file is empty.',
       damaged: 'This backup is damaged or incomplete.',
@@ -58,6 +58,9 @@ export const exchange = {
     rawDataHint: 'Save the raw data first. It holds everything that is stored, as plain text.',
     saveRawData: 'Save raw data',
     startOver: 'Start over',
+    keepReadable: 'Keep what is readable',
+    readable: 'This is kept',
+    keepReadableText: 'The damaged part is deleted for good.',
   },
   export: {
     title: 'Share {{year}}',
@@ -74,7 +77,7 @@ export const exchange = {
     chooseEntries: 'Which leave do you want to request?',
     requestPrivacy: 'Your notes and days of illness stay out of the text.',
     carryRequestHint:
-      'Carrying over takes urgent reasons at work or personal ones, or an agreement. Add your reason before you send this.',
+      'Carrying over needs urgent reasons at work, personal reasons or an agreement.',
     joinerRequestHint: 'Send this before New Year. You need not give a reason.',
     textLanguage: 'Language of the text',
     shareText: 'Share text',
@@ -97,6 +100,8 @@ export const exchange = {
       balance: 'Balance',
       note: 'Note',
     },
+    calendarHint: 'Open the file with your calendar app to add the dates.',
+    reason: 'Your reason (optional)',
   },
   letters: {
     greeting: 'Hello,',
@@ -105,10 +110,11 @@ export const exchange = {
     halfDay: 'half a day on {{date, dayMonth}}',
     total: 'In total: {{days, days}}.',
     carryRequest:
-      'I have {{days, days}} of leave left for {{year}} that I cannot take before the year ends. I ask for this leave to be carried over into {{nextYear}} and will take it by {{newDeadline, date}} (§ 7 Abs. 3 BUrlG).',
+      'I cannot take my remaining leave for {{year}} ({{days, days}}) before the year ends. I ask for it to be carried over into {{nextYear}} and will take it by {{newDeadline, date}} (§ 7 Abs. 3 BUrlG).',
     joinerCarryRequest:
       'I have {{days, days}} of part leave left for {{year}}. I request that it be carried over to the calendar year {{nextYear}} (§ 7 Abs. 3 Satz 4 BUrlG).',
     confirmation: 'Please send me a short confirmation.',
     closing: 'Kind regards',
+    reason: 'Reason: {{reason}}',
   },
 };

@@ -6,6 +6,7 @@ export const law = {
     collectiveDeviations:
       'A collective agreement may also arrange twelfths, deadlines and pay differently.',
     notAdvice: 'Langfrei gives information, not legal advice.',
+    abbreviations: 'BUrlG is the Federal Leave Act. Tap a citation to read the official text.',
   },
   steps: {
     statutoryMinimum: {
@@ -63,7 +64,7 @@ export const law = {
     },
     joinedLate: {
       formula: 'A twelfth per month',
-      reason: 'The full claim would begin only after {{year}}',
+      reason: 'The full claim does not begin within {{year}}',
     },
     leftEarly: {
       formula: 'A twelfth per month',
@@ -96,7 +97,7 @@ export const law = {
     },
     previousYearDeducted: {
       formula: '{{total, number}} − {{previous, number}} = {{result, number}}',
-      reason: 'Less the share of the previous year',
+      reason: 'Less the twelfths that fall in the previous year',
     },
     statutoryFloor: {
       formula: '{{minimum, number}} instead of {{days, number}}',
@@ -137,8 +138,7 @@ export const law = {
     },
     takenAheadRevalued: {
       formula: '{{days, number}} + {{ahead, number}} − {{converted, number}} = {{result, number}}',
-      reason:
-        'The account lists those days at face value, so the difference goes into the entitlement',
+      reason: 'Compensation, because the account deducts those days in full',
     },
     threeSalaries: {
       formula: '3 × {{salary, money}} = {{result, money}}',
@@ -158,7 +158,7 @@ export const law = {
     },
     lapsedAdded: {
       formula: '{{days, number}} + {{extra, number}} = {{result, number}}',
-      reason: 'Without the employer’s warning, days do not lapse',
+      reason: 'Without the employer’s warning, leave does not lapse',
     },
     payoutTotal: {
       formula: '{{earnings, money}} × {{days, number}} ÷ {{workdayCount}} = {{result, money}}',
@@ -168,7 +168,7 @@ export const law = {
   notices: {
     contractBelowMinimum:
       '{{days, number}} is below the statutory minimum, so {{minimum, days}} are used.',
-    sevenDayWeek: 'Seven workdays a week is no lawful lasting schedule.',
+    sevenDayWeek: 'A permanent seven-day week is not lawful.',
     earlierEmployer:
       'Leave that an earlier employer granted or paid out for the same year can reduce this claim (§ 6 BUrlG).',
     acrossNewYearUnsettled:

@@ -16,7 +16,7 @@ export const planner = {
     daysOff: '{{daysOff, days}} off: {{range}}',
     daysOffWithBooked: '{{daysOff, days}} off with booked leave: {{range}}',
     bridgeBudget: 'Leave budget per break',
-    planBudget: 'Leave budget in all',
+    planBudget: 'Total leave budget',
     decreaseBudget: 'One day less',
     increaseBudget: 'One day more',
     freeLimit: 'Without Premium, the limit is {{limit}} days.',
@@ -24,19 +24,20 @@ export const planner = {
     find: 'Find',
     options: 'Dates and options',
     rangeTooLong: 'A year plan covers at most {{months}} months. Shorten the dates.',
-    blocked: 'Periods without leave',
+    blocked: 'Blocked periods',
     blockedFrom: 'Blocked from',
     blockedTo: 'Blocked until',
     block: 'Block this period',
     blockedCount_one: '{{count}} blocked period',
     blockedCount_other: '{{count}} blocked periods',
-    preset: 'Planning only what is due by {{deadline, dayMonth}}: {{days, days}}.',
+    preset:
+      'Due by {{deadline, dayMonth}}: {{days, days}}. This plan covers only the time until then.',
     clearPreset: 'Plan all my leave',
     book: 'Book',
     bookAll: 'Book all',
     isBooked: 'Booked',
     booked_one: 'Booked: {{range}}.',
-    booked_other: '{{count}} entries booked.',
+    booked_other: '{{count}} periods of leave booked.',
     select: 'Select',
     otherLengths_one: '{{count}} other option',
     otherLengths_other: '{{count}} other options',
@@ -44,12 +45,13 @@ export const planner = {
     plainBreaks: 'Without a holiday',
     noResults: 'Nothing to suggest',
     noBridges:
-      'No holiday in these dates can be bridged with this budget, and it is too small for a whole week. Raise the budget or widen the dates.',
+      'This budget bridges no public holiday in these dates and is too small for a whole week. Widen the dates, or try long weekends in the year plan.',
     noBudget: 'There are no days left to plan. Raise the budget or choose dates in another year.',
     emptyPlan:
       'No break of this style fits this budget and these dates. Try another style, more days or wider dates.',
     scopeProblems: {
-      outsideEmployment: 'These dates lie outside your employment.',
+      outsideEmployment:
+        'These dates lie outside your employment. You can enter a new job under Settings, Employment.',
       noWorkdays: 'You are already off on all of these dates.',
       allBlocked:
         'Your blocked periods and school holiday choice rule out every workday in these dates.',
@@ -63,7 +65,7 @@ export const planner = {
     },
     styleHints: {
       balanced: 'Short and long breaks, spread over the year.',
-      bridges: 'Only breaks that a holiday makes a bargain.',
+      bridges: 'Only breaks built around public holidays.',
       weekends: 'As many long weekends as possible.',
       long: 'A few breaks of two weeks or more.',
     },
@@ -81,13 +83,9 @@ export const planner = {
         'The summer holiday was dropped: it does not fit your budget, dates and other choices.',
       christmas: 'Christmas was dropped: it does not fit your budget, dates and other choices.',
     },
-    deadlineMet_one: 'The {{count, number}} day due by {{deadline, dayMonth}} is placed in time.',
+    deadlineMet_one: 'The {{count, number}} day due by {{deadline, dayMonth}} is planned in time.',
     deadlineMet_other:
-      'The {{count, number}} days due by {{deadline, dayMonth}} are placed in time.',
-    deadlineMissed_one:
-      '{{count, number}} day due by {{deadline, dayMonth}} is not placed: the budget or the open workdays do not suffice.',
-    deadlineMissed_other:
-      '{{count, number}} days due by {{deadline, dayMonth}} are not placed: the budget or the open workdays do not suffice.',
+      'The {{count, number}} days due by {{deadline, dayMonth}} are planned in time.',
     leftover_one: '{{count, number}} day is left over.',
     leftover_other: '{{count, number}} days are left over.',
     leftoverReasons: {
@@ -102,7 +100,13 @@ export const planner = {
     },
     keep: 'Keep',
     ruleOut: 'Rule out',
-    ruledOut: '{{range}} is now blocked. You can lift that under “Dates and options”.',
+    ruledOut: '{{range}} is now a blocked period.',
+    blockPending: 'These dates apply once you block them.',
+    deadlineBeyondBudget:
+      'Beyond this budget and still due by {{deadline, dayMonth}}: {{days, days}}. Book this plan, then plan the rest.',
+    deadlineMissed:
+      'Too few workdays are open before {{deadline, dayMonth}}, which leaves {{days, days}} unplanned.',
+    keptDropped: 'Your kept break of {{range}} no longer fits this budget and these dates.',
   },
   scenarios: {
     title: 'Scenarios',
@@ -129,5 +133,6 @@ export const planner = {
     daysOff: 'Days off',
     longestBreak: 'Longest break',
     ratio: 'Days off per leave day',
+    isBooked: 'This scenario is already booked.',
   },
 };

@@ -3,13 +3,15 @@ export const profile = {
     welcome: 'Little leave, long breaks',
     headline: 'One leave day, four days off',
     optionalSection: 'Where you stand in {{year}}',
-    carriedHint: 'What you took into this year on 1 January.',
+    carriedHint: 'Unused days from last year, as of 1 January.',
     carriedAfterDeadlineHint: 'Only days that you used by 31 March or that are still valid.',
     startDateHint: 'Optional. It matters if you joined this year or last.',
     privacy:
-      'No account, no server: what you enter stays on this device. You can change all of it later.',
+      'No sign-up, no server: what you enter stays on this device. You can change all of it later.',
     start: 'Get started',
     stateMissing: 'Choose your state to begin.',
+    startAfterUsedDays:
+      'A job that has not begun has no used days. Enter the start of your current job, or clear those days.',
   },
   profile: {
     state: 'Federal state',
@@ -27,7 +29,7 @@ export const profile = {
     contractDaysHint: 'Optional. If empty, the statutory minimum applies.',
     contractWeeks_one: 'That is {{count, number}} week on a {{daysPerWeek}}-day week.',
     contractWeeks_other: 'That is {{count, number}} weeks on a {{daysPerWeek}}-day week.',
-    otherWeek: 'Is the figure written for another week?',
+    otherWeek: 'Does your contract assume another week?',
     otherWeekText:
       'Contracts often state leave for a full-time week. “Werktage” means a six-day week.',
     convertFromWeek: 'For a {{week}}-day week: use {{days, number}}',
@@ -54,7 +56,6 @@ export const profile = {
       change: 'Leave before that date stays counted as it is.',
       correction: 'The old entry was wrong. Earlier leave is counted again.',
     },
-    dateMissing: 'Enter the date of the change above.',
     proposal:
       'Converted to your new week: {{days, number}} × {{newDaysPerWeek}} ÷ {{oldDaysPerWeek}} = {{result, days}}. Overwrite it if your contract says otherwise.',
     periods: 'Period to edit',
@@ -72,7 +73,7 @@ export const profile = {
     newJob: 'New job',
     newJobSummary: 'Start a fresh account and keep your entries',
     newJobText:
-      'The account starts afresh. The old job’s carried-over, used and adjusted days are cleared, along with its dated changes, later own days off and its rule for 24 and 31 December. Earlier entries stay but are no longer charged.',
+      'The account starts afresh. Earlier entries stay but are no longer charged. This is cleared:\n• carried-over, used and adjusted days\n• dated changes of your profile\n• future own days off\n• the rule for 24 and 31 December',
     newJobInFuture:
       'Once saved, your current job’s balance is no longer shown. To keep it in view, enter its last day under Employment and come back when the new job begins.',
   },
@@ -91,7 +92,7 @@ export const profile = {
     title: 'Days off',
     summary: '24 and 31 December, own days off',
     evesText:
-      'By law, 24 and 31 December are ordinary workdays. How much leave does your employer charge?',
+      'By law, 24 and 31 December are ordinary workdays. How much leave does your employer charge? Your answer applies to every year, past ones too.',
     christmasEve: '24 December',
     newYearsEve: '31 December',
     fullDay: 'Full day',

@@ -6,6 +6,7 @@ import { AppDriver } from './AppDriver';
 
 export const test = base.extend({
   devUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern
     async ({}, provide) => {
       const { url, stopServer } = await startStaticServer('build/dev');
       await provide(url);

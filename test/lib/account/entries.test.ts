@@ -24,9 +24,9 @@ test('a weekend has no working days', () => {
   ).toEqual({ id: 'noWorkingDays' });
 });
 
-test('leave that is wholly covered by illness is valid', () => {
+test('an illness may cover the whole leave and outlast it', () => {
   expect(
-    findEntryProblem(calendar, [], { ...week, sick: [{ from: week.from, to: week.to }] }),
+    findEntryProblem(calendar, [], { ...week, sick: [{ from: week.from, to: '2027-06-22' }] }),
   ).toBeNull();
 });
 

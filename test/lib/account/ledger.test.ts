@@ -62,6 +62,27 @@ test('carried days taken before going part-time do not count as taken ahead', ()
   });
 });
 
+test('undated days taken after a change of the week are not revalued', () => {
+  const records = {
+    profile: {
+      changes: [{ from: '2027-02-01', state: 'DE-NW', workdays: [1, 2, 3], contractDays: 18 }],
+    },
+    years: [{ year: 2027, usedBefore: 17, usedAfterChange: 16 }],
+  };
+  expect(calculateYear(2027, '2027-09-15', records)).toMatchObject({
+    entitlement: 19,
+    remaining: 2,
+  });
+});
+
+test('typing the carried total keeps the later deadline of older days', () => {
+  const years = [
+    { year: 2027, carriedOver: 5, carryExpiry: 'never' },
+    { year: 2028, carriedOver: 7 },
+  ];
+  expect(calculateYear(2028, '2028-04-03', { years }).lapsed).toBe(2);
+});
+
 describe('for any account', () => {
   const checkEachYear = (checkYear) =>
     fc.assert(

@@ -8,6 +8,7 @@ test('days that will lapse before the last day are offered separately', () => {
     entries: [{ from: '2027-05-07' }],
   });
   expect(getPayoutDays(account, '2027-01-08')).toEqual({
+    date: '2027-09-30',
     remainingDays: 29,
     plannedDays: 1,
     lapsedDays: 4,

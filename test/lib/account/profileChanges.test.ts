@@ -13,6 +13,25 @@ test('a dated change does not recount earlier leave', () => {
   expect(changed.entries[0].days).toBe(5);
 });
 
+test('losing a local holiday from a date does not recount earlier leave', () => {
+  const munich = buildAccount({
+    profile: { state: 'DE-BY', localHolidays: ['assumption'] },
+    entries: [
+      { from: '2028-08-14', to: '2028-08-18' },
+      { from: '2029-08-13', to: '2029-08-17' },
+    ],
+  });
+  const nuremberg = {
+    state: 'DE-BY',
+    workdays: [1, 2, 3, 4, 5],
+    contractDays: 30,
+    localHolidays: [],
+  };
+  expect(
+    updateProfile(munich, addTermsChange(munich.profile, '2029-01-01', nuremberg)).entries,
+  ).toMatchObject([{ days: 4 }, { days: 5 }]);
+});
+
 test('a correction recounts earlier leave', () => {
   expect(
     updateProfile(account, correctTerms(account.profile, '2027-07-01', PART_TIME)).entries[0].days,

@@ -50,6 +50,14 @@ test.each([
   expect(PARSERS[field](text)).toEqual({ problem });
 });
 
+test.each([
+  ['5.1.', '2027-11-22', { value: '2028-01-05' }],
+  ['7.6.', '2027-09-15', { value: '2027-06-07' }],
+  ['1.10.', null, { problem: 'missingYear' }],
+])('"%s" with the reference date %s gives %j', (text, referenceDate, expected) => {
+  expect(parseDate(text, referenceDate)).toEqual(expected);
+});
+
 test.each(Object.entries(FORMATTERS))(
   'dates and amounts formatted in %s read back the same',
   (_language, formatter) => {

@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 
+import { listYears } from '@/lib/calendar/dateRange';
 import { addDays, getYear } from '@/lib/calendar/dates';
 import { calculateProRata } from '@/lib/law/proRata';
 import { findBetterDates, isTwelfthsClauseRelevant } from '@/lib/law/proRataAdvice';
+import { sumDays } from '@/lib/law/rounding';
 import { dateArbitrary, dayCountArbitrary } from '@/test/support/arbitraries';
 
 const BASE = { year: 2027, daysPerWeek: 5 };
@@ -73,6 +75,13 @@ test('months of disability beyond the employment do not count', () => {
   );
 });
 
+test('a part year of disability is weighted across a change of the week', () => {
+  const changes = [{ from: '2027-12-01', daysPerWeek: 3, contractDays: 18 }];
+  expect(calculateProRata({ ...BASE, contractDays: 30, disabilityMonths: 11, changes }).value).toBe(
+    33.42,
+  );
+});
+
 test('a change of the week in a joining year weights only the employed months', () => {
   const changes = [{ from: '2027-10-01', daysPerWeek: 3, contractDays: 18 }];
   expect(
@@ -80,16 +89,23 @@ test('a change of the week in a joining year weights only the employed months', 
   ).toBe(10);
 });
 
+// Summed over the employment, because a short job across New Year is rounded as one span.
 test('no contract or clause gives less than the statute', () => {
+  const sumClaims = (input) =>
+    sumDays(
+      listYears({ from: input.startDate, to: input.endDate }).map(
+        (year) => calculateProRata({ ...input, year }).value,
+      ),
+    );
   fc.assert(
     fc.property(
       employmentArbitrary,
       dayCountArbitrary,
       fc.boolean(),
       (input, contractDays, twelfthsClause) => {
-        expect(
-          calculateProRata({ ...input, contractDays, twelfthsClause }).value,
-        ).toBeGreaterThanOrEqual(calculateProRata(input).value);
+        expect(sumClaims({ ...input, contractDays, twelfthsClause })).toBeGreaterThanOrEqual(
+          sumClaims(input),
+        );
       },
     ),
     { numRuns: 500 },

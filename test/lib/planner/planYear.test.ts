@@ -158,6 +158,16 @@ test.each(PLAN_STYLES)('%s places a single day before a deadline without any hol
   ]);
 });
 
+test.each(PLAN_STYLES)('%s respects the spending limit before New Year', (style) => {
+  const plan = planBavaria({
+    from: '2026-10-12',
+    to: '2027-10-11',
+    style,
+    spendingLimits: [{ date: '2026-12-31', days: 0 }],
+  });
+  expect(listLeaveDates(plan)[0]).toMatch(/^2027/);
+});
+
 test('days at risk outrank a wish', () => {
   expect(
     planBavaria({ budget: 20, deadlines: [{ days: 15, deadline: '2027-03-31' }] }).droppedWishes,

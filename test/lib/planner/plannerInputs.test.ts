@@ -1,6 +1,7 @@
 import { calculateLedger } from '@/lib/account/ledger';
+import { getDefaultRange } from '@/lib/planner/defaultRange';
+import { getAvailableBudget, listSpendingLimits } from '@/lib/planner/planBudget';
 import { listPlanDeadlines } from '@/lib/planner/planDeadlines';
-import { getAvailableBudget, getDefaultRange } from '@/lib/planner/plannerDefaults';
 import { listSchoolBlocks } from '@/lib/planner/schoolFilter';
 import { buildAccount } from '@/test/support/builders';
 
@@ -40,6 +41,15 @@ test('the budget excludes carried days that lapse before the range', () => {
       getDefaultRange('2027-06-01'),
     ),
   ).toBe(30);
+});
+
+test('a range across New Year may spend only this year’s balance before it', () => {
+  expect(
+    listSpendingLimits(
+      buildLedger('2027-11-01', { usedBefore: 28 }),
+      getDefaultRange('2027-11-01'),
+    ),
+  ).toEqual([{ date: '2027-12-31', days: 2 }]);
 });
 
 test('carried days at risk become a deadline', () => {
