@@ -1,4 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)] };
+const releaseConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [releaseConfig.projectRoot];
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
+
+module.exports = config;

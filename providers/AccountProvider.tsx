@@ -20,7 +20,7 @@ interface DerivedAccount extends DayMarkSource {
 }
 
 const [AccountContext, useAccount] = createRequiredContext<DerivedAccount>('AccountProvider');
-export { useAccount };
+export { AccountContext, useAccount };
 
 /** Derives the calendar and the ledger once for all screens. */
 export function AccountProvider({

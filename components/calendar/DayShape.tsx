@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { DayKind } from '@/lib/account/dayMarks';
+import type { MarkedDayKind } from '@/lib/account/dayMarks';
 import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { DAY_METRICS, type DaySize } from './dayMetrics';
 
-export type ShapedDayKind = Exclude<DayKind, 'workday' | 'dayOff'>;
+
 
 interface Props {
-  kind: ShapedDayKind;
+  kind: MarkedDayKind;
   isHalf?: boolean;
   size: DaySize;
 }

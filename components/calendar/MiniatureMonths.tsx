@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { listDayMarks } from '@/lib/account/dayMarks';
+import { isMarkedKind, listDayMarks } from '@/lib/account/dayMarks';
 import { getMonthRange, listMonths, type DateRange } from '@/lib/calendar/dateRange';
 import { addDays, type IsoDate } from '@/lib/calendar/dates';
 import { describeDay } from '@/lib/i18n/describeDay';
@@ -14,7 +14,7 @@ import { RADIUS } from '@/lib/theme/tokens';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 
-import { MonthGrid } from './MonthGrid';
+import { MiniatureGrid } from './MiniatureGrid';
 
 interface MonthProps {
   month: DateRange;
@@ -33,7 +33,7 @@ function MiniatureMonth({ month, suggestedDates }: MonthProps): ReactNode {
   const navigation = useNavigation();
   const marks = listDayMarks(useAccount(), month, suggestedDates);
   const title = locale.formatMonthYear(month.from);
-  const markedDays = marks.filter(({ kind }) => kind !== 'workday' && kind !== 'dayOff');
+  const markedDays = marks.filter(({ kind }) => isMarkedKind(kind));
 
   return (
     <Touchable
@@ -45,7 +45,7 @@ function MiniatureMonth({ month, suggestedDates }: MonthProps): ReactNode {
         <Text variant="smallStrong" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
-        <MonthGrid marks={marks} size="miniature" />
+        <MiniatureGrid marks={marks} />
       </Card>
     </Touchable>
   );

@@ -66,7 +66,7 @@ export function MonthCalendar({
           onPress={() => onChangeDate(addMonths(month.from, 1))}
         />
       </Row>
-      <MonthGrid marks={marks} size="grid" {...interaction} />
+      <MonthGrid marks={marks} {...interaction} />
       <Legend hasSuggestions={suggestedDates !== undefined} />
       <SchoolDataHint state={source.schoolState} lastDate={month.to} />
     </Column>

@@ -39,32 +39,32 @@ export function MainNavigator(): ReactNode {
     <NavigationRoot>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="LeaveEntry" component={LeaveEntryScreen} />
-        <Stack.Screen name="Statement" component={StatementScreen} />
-        <Stack.Screen name="YearFigures" component={YearFiguresScreen} />
-        <Stack.Screen name="YearCalendar" component={YearCalendarScreen} />
-        <Stack.Screen name="Month" component={MonthScreen} />
-        <Stack.Screen name="Export" component={ExportScreen} />
-        <Stack.Screen name="LeaveRequest" component={LeaveRequestScreen} />
-        <Stack.Screen name="CarryRequest" component={CarryRequestScreen} />
-        <Stack.Screen name="CalculationText" component={CalculationTextScreen} />
-        <Stack.Screen name="Calculator" component={CalculatorScreen} />
-        <Stack.Screen name="SavedResults" component={SavedResultsScreen} />
-        <Stack.Screen name="SavedResult" component={SavedResultScreen} />
-        <Stack.Screen name="Scenarios" component={ScenariosScreen} />
-        <Stack.Screen name="Scenario" component={ScenarioScreen} />
-        <Stack.Screen name="ScenarioName" component={ScenarioNameScreen} />
-        <Stack.Screen name="ScenarioComparison" component={ScenarioComparisonScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="Terms" component={TermsScreen} />
-        <Stack.Screen name="Employment" component={EmploymentScreen} />
-        <Stack.Screen name="NewJob" component={NewJobScreen} />
-        <Stack.Screen name="DaysOff" component={DaysOffScreen} />
-        <Stack.Screen name="OwnDayOff" component={OwnDayOffScreen} />
-        <Stack.Screen name="ExtraLeave" component={ExtraLeaveScreen} />
-        <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="AdChoices" component={AdChoicesScreen} />
-        <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="LeaveEntry" getComponent={() => LeaveEntryScreen} />
+        <Stack.Screen name="Statement" getComponent={() => StatementScreen} />
+        <Stack.Screen name="YearFigures" getComponent={() => YearFiguresScreen} />
+        <Stack.Screen name="YearCalendar" getComponent={() => YearCalendarScreen} />
+        <Stack.Screen name="Month" getComponent={() => MonthScreen} />
+        <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+        <Stack.Screen name="LeaveRequest" getComponent={() => LeaveRequestScreen} />
+        <Stack.Screen name="CarryRequest" getComponent={() => CarryRequestScreen} />
+        <Stack.Screen name="CalculationText" getComponent={() => CalculationTextScreen} />
+        <Stack.Screen name="Calculator" getComponent={() => CalculatorScreen} />
+        <Stack.Screen name="SavedResults" getComponent={() => SavedResultsScreen} />
+        <Stack.Screen name="SavedResult" getComponent={() => SavedResultScreen} />
+        <Stack.Screen name="Scenarios" getComponent={() => ScenariosScreen} />
+        <Stack.Screen name="Scenario" getComponent={() => ScenarioScreen} />
+        <Stack.Screen name="ScenarioName" getComponent={() => ScenarioNameScreen} />
+        <Stack.Screen name="ScenarioComparison" getComponent={() => ScenarioComparisonScreen} />
+        <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} />
+        <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+        <Stack.Screen name="Employment" getComponent={() => EmploymentScreen} />
+        <Stack.Screen name="NewJob" getComponent={() => NewJobScreen} />
+        <Stack.Screen name="DaysOff" getComponent={() => DaysOffScreen} />
+        <Stack.Screen name="OwnDayOff" getComponent={() => OwnDayOffScreen} />
+        <Stack.Screen name="ExtraLeave" getComponent={() => ExtraLeaveScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Screen name="AdChoices" getComponent={() => AdChoicesScreen} />
+        <Stack.Screen name="Legal" getComponent={() => LegalScreen} />
       </Stack.Navigator>
     </NavigationRoot>
   );

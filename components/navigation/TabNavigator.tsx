@@ -7,6 +7,7 @@ import { OverviewScreen } from '@/components/screens/overview/OverviewScreen';
 import { PlannerScreen } from '@/components/screens/planner/PlannerScreen';
 import { SettingsScreen } from '@/components/screens/settings/SettingsScreen';
 
+import { renderScreenLayout } from './BackgroundRendering';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -14,12 +15,12 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tab.Screen name="Overview" component={OverviewScreen} />
-      <Tab.Screen name="Holidays" component={HolidaysScreen} />
-      <Tab.Screen name="Planner" component={PlannerScreen} />
-      <Tab.Screen name="Calculators" component={CalculatorsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+    <Tab.Navigator screenOptions={{ headerShown: false, lazy: false }} screenLayout={renderScreenLayout} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Overview" getComponent={() => OverviewScreen} />
+      <Tab.Screen name="Holidays" getComponent={() => HolidaysScreen} />
+      <Tab.Screen name="Planner" getComponent={() => PlannerScreen} />
+      <Tab.Screen name="Calculators" getComponent={() => CalculatorsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

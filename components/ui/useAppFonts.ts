@@ -1,18 +1,24 @@
-import { useFonts } from 'expo-font';
-
-import { FONTS } from '@/lib/theme/tokens';
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { ICON_FONT } from './Icon';
 
-const FONT_ASSETS = {
+import { FONTS } from '@/lib/theme/tokens';
+
+// Starts before the first render. After a failure the system font is used.
+const fontLoading = loadAsync({
   [FONTS.display]: require('@/assets/fonts/BricolageGrotesque-Bold.ttf'),
   [FONTS.regular]: require('@/assets/fonts/Figtree-Regular.ttf'),
   [FONTS.semiBold]: require('@/assets/fonts/Figtree-SemiBold.ttf'),
   ...ICON_FONT,
-};
+}).catch(() => undefined);
 
-/** True once the bundled fonts have loaded or failed. After a failure the system font is used. */
+/** Whether text can be rendered. A browser applies a font to existing text, so it need not wait. */
 export function useAppFonts(): boolean {
-  const [isLoaded, error] = useFonts(FONT_ASSETS);
-  return isLoaded || error !== null;
+  const [isReady, setIsReady] = useState(Platform.OS === 'web');
+  useEffect(() => {
+    fontLoading.then(() => setIsReady(true));
+  }, []);
+  return isReady;
 }

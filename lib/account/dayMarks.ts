@@ -6,7 +6,12 @@ import { getSchoolHolidays } from '../calendar/schoolHolidays';
 import type { StateCode } from '../calendar/states';
 import type { CalendarDay, WorkCalendar } from '../calendar/workCalendar';
 
-export type DayKind = 'workday' | 'dayOff' | 'holiday' | 'suggested' | 'sick' | LeaveStatus;
+export type MarkedDayKind = 'holiday' | 'suggested' | 'sick' | LeaveStatus;
+export type DayKind = 'workday' | 'dayOff' | MarkedDayKind;
+
+export function isMarkedKind(kind: DayKind): kind is MarkedDayKind {
+  return kind !== 'workday' && kind !== 'dayOff';
+}
 
 export interface DayMark {
   day: CalendarDay;

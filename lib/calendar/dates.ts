@@ -21,6 +21,13 @@ export const getYear = (date: IsoDate): number => Number(date.slice(0, 4));
 export const getMonth = (date: IsoDate): number => Number(date.slice(5, 7));
 export const getDayOfMonth = (date: IsoDate): number => Number(date.slice(8, 10));
 
+/** Months since January of the year 0, for month arithmetic. */
+export const getMonthIndex = (date: IsoDate): number => getYear(date) * 12 + getMonth(date) - 1;
+
+export function splitMonthIndex(monthIndex: number): { year: number; month: number } {
+  return { year: Math.floor(monthIndex / 12), month: (monthIndex % 12) + 1 };
+}
+
 /** Sunday is 0. */
 export const getWeekday = (date: IsoDate): number => new Date(date).getUTCDay();
 
@@ -37,9 +44,9 @@ export function countDaysInMonth(year: number, month: number): number {
 }
 
 export function isValidDate(text: string): boolean {
-  return (
-    ISO_PATTERN.test(text) && getDayOfMonth(text) <= countDaysInMonth(getYear(text), getMonth(text))
-  );
+  if (!ISO_PATTERN.test(text)) return false;
+const day = getDayOfMonth(text);
+return day <= 28 || day <= countDaysInMonth(getYear(text), getMonth(text));
 }
 
 /** Uses UTC timestamps because it runs in loops, where a dayjs call costs 17 µs on Hermes. */

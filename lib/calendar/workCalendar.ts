@@ -1,21 +1,8 @@
-import { listYears, type DateRange } from './dateRange';
-import {
-  buildDate,
-  countDaysInMonth,
-  getDayOfMonth,
-  getMonth,
-  getWeekday,
-  getYear,
-  type IsoDate,
-} from './dates';
+import type { DateRange } from './dateRange';
+import { buildDate, countDaysInMonth, getDayOfMonth, getMonthIndex, getWeekday, splitMonthIndex, type IsoDate } from './dates';
 import { getHolidays, type Holiday } from './holidays';
-import {
-  findChangeInForce,
-  type DayCost,
-  type EveName,
-  type WorkPattern,
-  type WorkTerms,
-} from './workPattern';
+import { memoizeByKey } from './memoizeByKey';
+import { findChangeInForce, type DayCost, type EveName, type WorkPattern, type WorkTerms } from './workPattern';
 
 export interface CalendarDay {
   date: IsoDate;
@@ -35,16 +22,7 @@ export interface WorkCalendar {
   getDays: (range: DateRange) => CalendarDay[];
 }
 
-interface ResolvedYear {
-  days: CalendarDay[];
-  /** Index into `days` of the first day of each month. */
-  monthOffsets: number[];
-}
-
-const EVES_BY_DECEMBER_DAY: Partial<Record<number, EveName>> = {
-  24: 'christmasEve',
-  31: 'newYearsEve',
-};
+const EVES_BY_DECEMBER_DAY: Partial<Record<number, EveName>> = { 24: 'christmasEve', 31: 'newYearsEve' };
 
 function getWorkTerms(pattern: WorkPattern, date: IsoDate): WorkTerms {
   return (pattern.changes && findChangeInForce(pattern.changes, date)) ?? pattern;
@@ -53,27 +31,27 @@ function getWorkTerms(pattern: WorkPattern, date: IsoDate): WorkTerms {
 /** A holiday counts only if the terms that grant it are in force on its date. */
 function mapHolidaysByDate(pattern: WorkPattern, year: number): Map<IsoDate, Holiday> {
   const holidays = [pattern, ...(pattern.changes ?? [])].flatMap((terms) =>
-    getHolidays(terms.state, year, terms.localHolidays ?? pattern.localHolidays).filter(
-      (holiday) => getWorkTerms(pattern, holiday.date) === terms,
-    ),
+    getHolidays(terms.state, year, terms.localHolidays ?? pattern.localHolidays).filter((holiday) => getWorkTerms(pattern, holiday.date) === terms),
   );
   return new Map(holidays.map((holiday) => [holiday.date, holiday]));
 }
 
-function resolveYear(pattern: WorkPattern, year: number): ResolvedYear {
-  const holidays = mapHolidaysByDate(pattern, year);
+/** The single source of what a date is and costs. Each month is resolved once, on first access. */
+export function createWorkCalendar(pattern: WorkPattern): WorkCalendar {
   const ownDayOffNames = new Map(pattern.ownDaysOff?.map(({ date, name }) => [date, name]));
-  const firstWeekday = getWeekday(buildDate(year, 1, 1));
-  const days: CalendarDay[] = [];
-  const monthOffsets: number[] = [];
+  const getHolidaysByDate = memoizeByKey((year: number) => mapHolidaysByDate(pattern, year));
 
-  for (let month = 1; month <= 12; month++) {
-    monthOffsets.push(days.length);
+  const getMonthDays = memoizeByKey((monthIndex: number) => {
+    const { year, month } = splitMonthIndex(monthIndex);
+    const holidays = getHolidaysByDate(year);
+    const firstWeekday = getWeekday(buildDate(year, month, 1));
     const dayCount = countDaysInMonth(year, month);
+    const days: CalendarDay[] = [];
+
     for (let dayOfMonth = 1; dayOfMonth <= dayCount; dayOfMonth++) {
       const date = buildDate(year, month, dayOfMonth);
       const { workdays } = getWorkTerms(pattern, date);
-      const isScheduled = workdays.includes((firstWeekday + days.length) % 7);
+      const isScheduled = workdays.includes((firstWeekday + dayOfMonth - 1) % 7);
       const isEmployed = (pattern.startDate ?? date) <= date && date <= (pattern.endDate ?? date);
       const holiday = holidays.get(date);
       const eve = month === 12 ? EVES_BY_DECEMBER_DAY[dayOfMonth] : undefined;
@@ -83,36 +61,22 @@ function resolveYear(pattern: WorkPattern, year: number): ResolvedYear {
       const cost = isWorkday ? workdayCost : 0;
       days.push({ date, workdays, isScheduled, isEmployed, holiday, eve, ownDayOffName, cost });
     }
-  }
-  return { days, monthOffsets };
-}
-
-function getDayIndex({ monthOffsets }: ResolvedYear, date: IsoDate): number {
-  return monthOffsets[getMonth(date) - 1] + getDayOfMonth(date) - 1;
-}
-
-/** The single source of what a date is and costs. Each year is resolved once, on first access. */
-export function createWorkCalendar(pattern: WorkPattern): WorkCalendar {
-  const cache = new Map<number, ResolvedYear>();
-
-  function getResolvedYear(year: number): ResolvedYear {
-    const resolved = cache.get(year) ?? resolveYear(pattern, year);
-    cache.set(year, resolved);
-    return resolved;
-  }
+    return days;
+  });
 
   return {
-    getDay(date) {
-      const resolved = getResolvedYear(getYear(date));
-      return resolved.days[getDayIndex(resolved, date)];
-    },
-    getDays(range) {
-      return listYears(range).flatMap((year) => {
-        const resolved = getResolvedYear(year);
-        const start = year === getYear(range.from) ? getDayIndex(resolved, range.from) : 0;
-        const end = year === getYear(range.to) ? getDayIndex(resolved, range.to) + 1 : undefined;
-        return resolved.days.slice(start, end);
-      });
+    getDay: (date) => getMonthDays(getMonthIndex(date))[getDayOfMonth(date) - 1],
+
+    getDays({ from, to }) {
+      const firstMonthIndex = getMonthIndex(from);
+      const lastMonthIndex = getMonthIndex(to);
+      const days: CalendarDay[] = [];
+      for (let monthIndex = firstMonthIndex; monthIndex <= lastMonthIndex; monthIndex++) {
+        const start = monthIndex === firstMonthIndex ? getDayOfMonth(from) - 1 : 0;
+        const end = monthIndex === lastMonthIndex ? getDayOfMonth(to) : undefined;
+        days.push(...getMonthDays(monthIndex).slice(start, end));
+      }
+      return days;
     },
   };
 }

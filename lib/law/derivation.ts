@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { CITATIONS, type CitationId } from './citations';
-import { dateSchema } from '../calendar/dateRange';
+import { isValidDate, type IsoDate } from '../calendar/dates';
 
 // Saved results store these ids and their value names, so both lists are append-only.
 // prettier-ignore
@@ -23,7 +23,7 @@ const NOTICE_IDS = [
 ] as const;
 
 const citationSchema = v.picklist(Object.keys(CITATIONS) as CitationId[]);
-const valuesSchema = v.record(v.string(), v.union([v.pipe(v.number(), v.finite()), dateSchema]));
+const valuesSchema = v.record(v.string(), v.custom<number | IsoDate>((value) => typeof value === 'string' ? isValidDate(value) : Number.isFinite(value), 'Expected a finite number or a YYYY-MM-DD date'));
 
 export const stepSchema = v.object({
   id: v.picklist(STEP_IDS),

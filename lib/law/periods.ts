@@ -5,22 +5,20 @@ import {
   countDaysInMonth,
   getDayOfMonth,
   getMonth,
-  getYear,
-  isValidDate,
+  getMonthIndex, getYear, isValidDate, splitMonthIndex,
   type IsoDate,
 } from '../calendar/dates';
 
-const getMonthIndex = (date: IsoDate): number => getYear(date) * 12 + getMonth(date) - 1;
+
 
 /**
  * §§ 187(2), 188(2) and (3) BGB: the day before the same day number `monthCount` months later,
  * or the last day of that month if it lacks the number.
  */
 export function getPeriodEnd(startDate: IsoDate, monthCount: number): IsoDate {
-  const monthIndex = getMonthIndex(startDate) + monthCount;
+  const { year, month } = splitMonthIndex(getMonthIndex(startDate) + monthCount);
   const sameDayNumber = buildDate(
-    Math.floor(monthIndex / 12),
-    (monthIndex % 12) + 1,
+    year, month,
     getDayOfMonth(startDate),
   );
   return isValidDate(sameDayNumber) ? addDays(sameDayNumber, -1) : getMonthRange(sameDayNumber).to;

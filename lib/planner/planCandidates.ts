@@ -4,6 +4,7 @@ import type { Timeline, Workday } from './timeline';
 import type { WishMatcher } from './wishes';
 import type { DateRange } from '../calendar/dateRange';
 import type { IsoDate } from '../calendar/dates';
+import { memoizeByKey } from '../calendar/memoizeByKey';
 
 /** Leave on the workdays `firstIndex` to `lastIndex`. With `cost` 0, working on `firstIndex`. */
 export interface Candidate {
@@ -28,13 +29,8 @@ export interface CandidateOptions {
 
 /** The rules in force on each workday, which differ after a change of the working week. */
 function listRulesByWorkday({ days, workdays }: Timeline, style: PlanStyle): BreakRules[] {
-  const cache = new Map<readonly number[], BreakRules>();
-  return workdays.map(({ dayIndex }) => {
-    const week = days[dayIndex].workdays;
-    const rules = cache.get(week) ?? getBreakRules(style, week);
-    cache.set(week, rules);
-    return rules;
-  });
+  const getRules = memoizeByKey((week: readonly number[]) => getBreakRules(style, week));
+return workdays.map(({ dayIndex }) => getRules(days[dayIndex].workdays));
 }
 
 /** The first workday from `startIndex` on that starts a kept range, or `workdays.length`. */

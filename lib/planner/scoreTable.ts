@@ -8,7 +8,7 @@ import type { Workday } from './timeline';
  */
 export interface ScoreTable {
   totalUnits: number;
-  unitsPerDay: number;
+  countUnits: (candidate: Candidate) => number;
   /** The best score from this state to the end, or -Infinity if no plan is feasible. */
   getScore: (index: number, unmetWishes: number, units: number) => number;
   /** The candidates at `index` that reach the best score of this state. */
@@ -25,6 +25,17 @@ interface ScoreTableInput {
 /** Best scores by remaining units, or null if no budget meets the wishes. */
 type ScoreRow = number[] | null;
 
+/** Raises each element of `row` to the score of taking a candidate and continuing with `nextRow`. */
+function improveRow(row: number[], nextRow: readonly number[], costUnits: number, candidateScore: number, extraScores: readonly number[] | undefined): void {
+  for (let units = row.length - 1; units >= costUnits; units--) {
+    let score = candidateScore + nextRow[units - costUnits];
+    if (extraScores) score += extraScores[units];
+// If this budget is infeasible, so is every smaller one.
+if (score === -Infinity) return;
+    if (score > row[units]) row[units] = score;
+  }
+}
+
 export function createScoreTable({
   workdays,
   candidates,
@@ -33,29 +44,24 @@ export function createScoreTable({
 }: ScoreTableInput): ScoreTable {
   const unitsPerDay = workdays.some(({ cost }) => cost < 1) ? 2 : 1;
   const totalUnits = Math.floor(budget * unitsPerDay);
+  const countUnits = ({ cost }: Candidate): number => Math.floor(cost * unitsPerDay);
   const spentByUnits = Array.from(
     { length: totalUnits + 1 },
     (_, units) => (totalUnits - units) / unitsPerDay,
   );
   const checkpointScores = mapCheckpointScores(workdays, candidates, checkpoints, spentByUnits);
-  const zeroRow = spentByUnits.map(() => 0);
-  const infeasibleRow = spentByUnits.map(() => -Infinity);
+  const createRow = (score: number): number[] => new Array(totalUnits + 1).fill(score);
   const rowsByWishes: (ScoreRow | undefined)[][] = [];
 
   function computeRow(index: number, unmetWishes: number): ScoreRow {
-    if (index === workdays.length) return unmetWishes === 0 ? zeroRow : null;
+    if (index === workdays.length) return unmetWishes === 0 ? createRow(0) : null;
     let row: ScoreRow = null;
     for (const candidate of candidates[index]) {
       const nextRow = getRow(candidate.nextIndex, unmetWishes & ~candidate.wishMask);
       if (!nextRow) continue;
-      row ??= infeasibleRow.slice();
+      row ??= createRow(-Infinity);
       const extraScores = checkpointScores.get(candidate);
-      const costUnits = candidate.cost * unitsPerDay;
-      for (let units = costUnits; units <= totalUnits; units++) {
-        let score = candidate.score + nextRow[units - costUnits];
-        if (extraScores) score += extraScores[units];
-        if (score > row[units]) row[units] = score;
-      }
+      improveRow(row, nextRow, countUnits(candidate), candidate.score, extraScores);
     }
     return row;
   }
@@ -73,7 +79,7 @@ export function createScoreTable({
   function listOptimalCandidates(index: number, unmetWishes: number, units: number): Candidate[] {
     const bestScore = getScore(index, unmetWishes, units);
     return candidates[index].filter((candidate) => {
-      const remainingUnits = units - candidate.cost * unitsPerDay;
+      const remainingUnits = units - countUnits(candidate);
       if (remainingUnits < 0) return false;
       const score = candidate.score + (checkpointScores.get(candidate)?.[units] ?? 0);
       const nextScore = getScore(
@@ -85,5 +91,5 @@ export function createScoreTable({
     });
   }
 
-  return { totalUnits, unitsPerDay, getScore, listOptimalCandidates };
+  return { totalUnits, countUnits, getScore, listOptimalCandidates };
 }

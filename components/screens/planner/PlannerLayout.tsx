@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import { useDeferredValue, type ComponentProps, type ReactNode } from 'react';
 
 import { useFeatureGate } from '@/components/premium/useFeatureGate';
 import { Banner } from '@/components/ui/Banner';
@@ -37,9 +37,11 @@ type Props<Item> = Omit<ComponentProps<typeof ListScreen<Item>>, 'title'> & { fo
 export function PlannerLayout<Item>({ form, children, ...listProps }: Props<Item>): ReactNode {
   const { t } = useLocale();
   const { preset } = form;
+// The inputs and the headline figure update first; the cards follow at low priority.
+const items = useDeferredValue(listProps.items, []);
   return (
     <ListScreen
-      {...listProps}
+      {...listProps} items={items}
       title={t('tabs.Planner')}
       isRoot
       actions={<ScenariosButton />}
