@@ -1,30 +1,25 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
+import { memoizeByKey } from '@/lib/memoizeByKey';
 import { PALETTES, type Palette } from '@/lib/theme/palettes';
 
 import { createRequiredContext } from './createRequiredContext';
 
-const [ThemeContext, useThemeName] = createRequiredContext<keyof typeof PALETTES>('ThemeProvider');
+const [ThemeContext, useColors] = createRequiredContext<Palette>('ThemeProvider');
+export { useColors };
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const themeName = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <ThemeContext value={themeName}>{children}</ThemeContext>;
+  const colors = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return <ThemeContext value={colors}>{children}</ThemeContext>;
 }
 
-export function useColors(): Palette {
-  return PALETTES[useThemeName()];
-}
-
-/** Builds a style sheet per theme and returns a hook that selects the current one. */
+/** Returns a hook for the style sheet of the current theme, which is built on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (colors: Palette) => Styles & StyleSheet.NamedStyles<Styles>,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(buildStyles(PALETTES.light)),
-    dark: StyleSheet.create(buildStyles(PALETTES.dark)),
-  };
+  const getSheet = memoizeByKey((colors: Palette) => StyleSheet.create(buildStyles(colors)));
   return function useStyles() {
-    return sheets[useThemeName()];
+    return getSheet(useColors());
   };
 }

@@ -1,4 +1,5 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { StorageFullError } from '@/lib/storage/sizeLimit';
 
@@ -19,12 +20,8 @@ export function useAction<Args extends unknown[]>(
 ): (...args: Args) => void {
   const { t } = useLocale();
   const { showToast, dismissErrorToast } = useToastActions();
-  const actionRef = useRef(action);
+  const runLatestAction = useLatestCallback(action);
   const isRunningRef = useRef(false);
-
-  useLayoutEffect(() => {
-    actionRef.current = action;
-  });
 
   return useCallback(
     async function runAction(...args: Args): Promise<void> {
@@ -32,7 +29,7 @@ export function useAction<Args extends unknown[]>(
       isRunningRef.current = true;
       dismissErrorToast();
       try {
-        await actionRef.current(...args);
+        await runLatestAction(...args);
       } catch (error) {
         const retry = { label: t('common.retry'), onPress: () => runAction(...args) };
         showToast(
@@ -43,6 +40,6 @@ export function useAction<Args extends unknown[]>(
       }
       isRunningRef.current = false;
     },
-    [allowsOverlap, dismissErrorToast, failure, showToast, t],
+    [allowsOverlap, dismissErrorToast, failure, runLatestAction, showToast, t],
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { LedgerYear } from '@/lib/account/ledgerYear';
@@ -7,6 +7,13 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 
 const MAX_TICK_COUNT = 50;
 
+type TickKind = 'taken' | 'planned' | 'remaining';
+
+const Tick = memo(function Tick({ kind }: { kind: TickKind }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.tick, styles[kind]]} />;
+});
+
 /** One tick per leave day: short if taken, hollow if planned, solid if left. Larger accounts are scaled. */
 export function BalanceMeter({ ledgerYear }: { ledgerYear: LedgerYear }): ReactNode {
   const styles = useStyles();
@@ -14,7 +21,7 @@ export function BalanceMeter({ ledgerYear }: { ledgerYear: LedgerYear }): ReactN
   const total = taken + planned + Math.max(0, remaining);
   const tickCount = Math.min(MAX_TICK_COUNT, Math.ceil(total));
 
-  function getTickKind(index: number): 'taken' | 'planned' | 'remaining' {
+  function getTickKind(index: number): TickKind {
     const position = ((index + 0.5) * total) / tickCount;
     if (position < taken) return 'taken';
     return position < taken + planned ? 'planned' : 'remaining';
@@ -23,7 +30,7 @@ export function BalanceMeter({ ledgerYear }: { ledgerYear: LedgerYear }): ReactN
   return (
     <View style={styles.meter} aria-hidden>
       {Array.from({ length: tickCount }, (_, index) => (
-        <View key={index} style={[styles.tick, styles[getTickKind(index)]]} />
+        <Tick key={index} kind={getTickKind(index)} />
       ))}
     </View>
   );

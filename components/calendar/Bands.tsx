@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { DAY_METRICS, type DaySize } from './dayMetrics';
-import { SCHOOL_BAR_HEIGHT, useMarkStyles } from './useMarkStyles';
-
 import type { DayMark } from '@/lib/account/dayMarks';
 import { containsDate, type DateRange } from '@/lib/calendar/dateRange';
 import { findRuns, type Run } from '@/lib/calendar/runs';
+
+import { DAY_METRICS, type DaySize } from './dayMetrics';
+import { SCHOOL_BAR_HEIGHT, useMarkStyles } from './useMarkStyles';
 
 interface Props {
   /** The days of one row. */
@@ -21,14 +21,22 @@ interface Props {
 export function Bands({ marks, size, selection, getPosition }: Props): ReactNode {
   const markStyles = useMarkStyles();
   const sizeStyles = SIZE_STYLES[size];
-  const [selectedRun] = findRuns(marks.map(({ day }) => Boolean(selection && containsDate(selection, day.date))));
+  const [selectedRun] = findRuns(
+    marks.map(({ day }) => Boolean(selection && containsDate(selection, day.date))),
+  );
 
   return (
     <>
       {findRuns(marks.map((mark) => mark.isOff)).map((run, index) => (
         <View
           key={index}
-          style={[markStyles.band, sizeStyles.band, marks[run.start].isPreviousOff && styles.openStart, marks[run.end - 1].isNextOff && styles.openEnd, getPosition(run)]}
+          style={[
+            markStyles.band,
+            sizeStyles.band,
+            marks[run.start].isPreviousOff && styles.openStart,
+            marks[run.end - 1].isNextOff && styles.openEnd,
+            getPosition(run),
+          ]}
         />
       ))}
       {findRuns(marks.map((mark) => mark.isSchoolHoliday)).map((run, index) => (
@@ -53,7 +61,12 @@ const SIZE_STYLES = Object.fromEntries(
   Object.entries(DAY_METRICS).map(([size, { row, band }]) => [
     size,
     StyleSheet.create({
-      band: { position: 'absolute', marginTop: (row - band) / 2, height: band, borderRadius: band / 3 },
+      band: {
+        position: 'absolute',
+        marginTop: (row - band) / 2,
+        height: band,
+        borderRadius: band / 3,
+      },
       schoolBar: { position: 'absolute', marginTop: row - SCHOOL_BAR_HEIGHT },
     }),
   ]),

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { MAX_NUMERAL_SCALE, type DaySize } from './dayMetrics';
-import { DayShape } from './DayShape';
-import { useMarkStyles } from './useMarkStyles';
-
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { isMarkedKind, type DayKind, type DayMark } from '@/lib/account/dayMarks';
@@ -12,6 +8,10 @@ import { getDayOfMonth } from '@/lib/calendar/dates';
 import { describeDay } from '@/lib/i18n/describeDay';
 import type { ColorName } from '@/lib/theme/palettes';
 import { useLocale } from '@/providers/LanguageProvider';
+
+import { MAX_NUMERAL_SCALE, type DaySize } from './dayMetrics';
+import { DayShape } from './DayShape';
+import { useMarkStyles } from './useMarkStyles';
 
 interface Props {
   mark: DayMark;
@@ -42,7 +42,11 @@ export function DayCell({ mark, size, isSelected, onPress, style }: Props): Reac
     <>
       {isMarkedKind(kind) && <DayShape kind={kind} isHalf={isHalf} size={size} />}
       {isToday && <View style={[markStyles.todayDot, styles.today]} />}
-      <Text variant={isMiniature ? 'miniatureStrong' : regularVariant} color={isHalf ? 'text' : NUMERAL_COLORS[kind]} maxFontSizeMultiplier={isMiniature ? 1 : MAX_NUMERAL_SCALE}>
+      <Text
+        variant={isMiniature ? 'miniatureStrong' : regularVariant}
+        color={isHalf ? 'text' : NUMERAL_COLORS[kind]}
+        maxFontSizeMultiplier={isMiniature ? 1 : MAX_NUMERAL_SCALE}
+      >
         {getDayOfMonth(mark.day.date)}
       </Text>
     </>
@@ -52,9 +56,17 @@ export function DayCell({ mark, size, isSelected, onPress, style }: Props): Reac
   if (isMiniature) return <View style={[styles.cell, style]}>{content}</View>;
   const label = describeDay(locale, mark);
   return onPress ? (
-    <Touchable aria-label={isSelected ? `${label}, ${locale.t('calendar.spoken.selected')}` : label} onPress={() => onPress(mark)} style={styles.cell}>{content}</Touchable>
+    <Touchable
+      aria-label={isSelected ? `${label}, ${locale.t('calendar.spoken.selected')}` : label}
+      onPress={() => onPress(mark)}
+      style={styles.cell}
+    >
+      {content}
+    </Touchable>
   ) : (
-    <View role="img" aria-label={label} accessible style={styles.cell}>{content}</View>
+    <View role="img" aria-label={label} accessible style={styles.cell}>
+      {content}
+    </View>
   );
 }
 

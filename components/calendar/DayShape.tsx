@@ -6,8 +6,6 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { DAY_METRICS, type DaySize } from './dayMetrics';
 
-
-
 interface Props {
   kind: MarkedDayKind;
   isHalf?: boolean;

@@ -1,12 +1,13 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import type { DayMark } from '@/lib/account/dayMarks';
+import { containsDate, type DateRange } from '@/lib/calendar/dateRange';
 
 import { Bands } from './Bands';
 import { DayCell } from './DayCell';
 import { DAY_METRICS, getColumnPosition } from './dayMetrics';
-
-import type { DayMark } from '@/lib/account/dayMarks';
-import { containsDate, type DateRange } from '@/lib/calendar/dateRange';
 
 export interface DayInteraction {
   onPressDay?: (mark: DayMark) => void;
@@ -22,14 +23,35 @@ interface Props extends DayInteraction {
 }
 
 /** One row of labelled day cells over their bands. */
-export function DayStrip({ marks, size, columnCount, startColumn = 0, onPressDay, selection }: Props): ReactNode {
-  const { left, width } = getColumnPosition({ start: startColumn, end: startColumn + marks.length }, columnCount);
+export const DayStrip = memo(function DayStrip({
+  marks,
+  size,
+  columnCount,
+  startColumn = 0,
+  onPressDay,
+  selection,
+}: Props): ReactNode {
+  const { left, width } = getColumnPosition(
+    { start: startColumn, end: startColumn + marks.length },
+    columnCount,
+  );
   return (
     <View style={{ flexDirection: 'row', height: DAY_METRICS[size].row, marginLeft: left, width }}>
-      <Bands marks={marks} size={size} selection={selection} getPosition={(run) => getColumnPosition(run, marks.length)} />
+      <Bands
+        marks={marks}
+        size={size}
+        selection={selection}
+        getPosition={(run) => getColumnPosition(run, marks.length)}
+      />
       {marks.map((mark, index) => (
-        <DayCell key={index} mark={mark} size={size} isSelected={Boolean(selection && containsDate(selection, mark.day.date))} onPress={onPressDay} />
+        <DayCell
+          key={index}
+          mark={mark}
+          size={size}
+          isSelected={Boolean(selection && containsDate(selection, mark.day.date))}
+          onPress={onPressDay}
+        />
       ))}
     </View>
   );
-}
+}, isEqual);

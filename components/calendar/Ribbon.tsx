@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useColumnWidth } from '@/components/ui/useColumnWidth';
@@ -14,7 +14,7 @@ const MIN_CELL_WIDTH = 28;
 const MIN_COLUMN_COUNT = 7;
 
 /** A break as one band inside a card, wrapped over as many rows as it needs. */
-export function Ribbon({ item }: { item: Break }): ReactNode {
+export const Ribbon = memo(function Ribbon({ item }: { item: Break }): ReactNode {
   const source = useAccount();
   const maxColumnCount = Math.floor((useColumnWidth() - 2 * SPACE.lg) / MIN_CELL_WIDTH);
   const rowCount = Math.ceil(item.daysOff / maxColumnCount);
@@ -40,4 +40,4 @@ export function Ribbon({ item }: { item: Break }): ReactNode {
       ))}
     </View>
   );
-}
+});

@@ -12,6 +12,12 @@ export type DaySize = keyof typeof DAY_METRICS;
 /** Seven cells must fit in a row, so numerals grow only slightly with the system text size. */
 export const MAX_NUMERAL_SCALE = 1.2;
 
-export function getColumnPosition({ start, end }: Run, columnCount: number): Record<'left' | 'width', `${number}%`> {
-  return { left: `${(start / columnCount) * 100}%`, width: `${((end - start) / columnCount) * 100}%` };
+export function getColumnPosition(
+  { start, end }: Run,
+  columnCount: number,
+): Record<'left' | 'width', `${number}%`> {
+  return {
+    left: `${(start / columnCount) * 100}%`,
+    width: `${((end - start) / columnCount) * 100}%`,
+  };
 }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
@@ -13,22 +14,25 @@ import { useLocale } from '@/providers/LanguageProvider';
 import { useServices } from '@/providers/ServicesProvider';
 import { useAction } from '@/providers/useAction';
 
-/** The receipt of a calculation. Each citation opens the official text. */
-export function StepList({ steps }: { steps: readonly Step[] }): ReactNode {
-  const locale = useLocale();
+const StepRow = memo(function StepRow({ step }: { step: Step }): ReactNode {
+  const { formula, reason } = describeStep(useLocale(), step);
   const openUrl = useAction(useServices().openUrl, { failure: 'link' });
+  const { label, url } = CITATIONS[step.citation];
+  const citation = (
+    <Touchable role="link" onPress={() => openUrl(url)} style={styles.citation}>
+      <Chip label={label} />
+    </Touchable>
+  );
+  return <ListRow title={formula} subtitle={reason} trailing={citation} />;
+}, isEqual);
+
+/** The steps of a calculation. Each citation opens the official text. */
+export function StepList({ steps }: { steps: readonly Step[] }): ReactNode {
   return (
     <ListGroup>
-      {steps.map((step, index) => {
-        const { formula, reason } = describeStep(locale, step);
-        const { label, url } = CITATIONS[step.citation];
-        const citation = (
-          <Touchable role="link" onPress={() => openUrl(url)} style={styles.citation}>
-            <Chip label={label} />
-          </Touchable>
-        );
-        return <ListRow key={index} title={formula} subtitle={reason} trailing={citation} />;
-      })}
+      {steps.map((step, index) => (
+        <StepRow key={index} step={step} />
+      ))}
     </ListGroup>
   );
 }

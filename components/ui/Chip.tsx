@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/lib/theme/tokens';
@@ -13,7 +13,7 @@ interface Props {
   isHighlighted?: boolean;
 }
 
-export function Chip({ label, icon, isHighlighted }: Props): ReactNode {
+export const Chip = memo(function Chip({ label, icon, isHighlighted }: Props): ReactNode {
   const styles = useStyles();
   const color = isHighlighted ? 'onSun' : 'primary';
   return (
@@ -24,7 +24,7 @@ export function Chip({ label, icon, isHighlighted }: Props): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   chip: {

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ComponentProps, ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 
 import type { ColorName } from '@/lib/theme/palettes';
 import { useColors } from '@/providers/ThemeProvider';
@@ -15,6 +15,6 @@ interface Props {
 }
 
 /** Decorative: the surrounding control carries the label. */
-export function Icon({ name, color = 'text', size = 20 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'text', size = 20 }: Props): ReactNode {
   return <Feather name={name} size={size} color={useColors()[color]} aria-hidden />;
-}
+});

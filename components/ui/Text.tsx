@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import type { ColorName } from '@/lib/theme/palettes';
@@ -13,7 +13,7 @@ interface Props extends TextProps {
   isTabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -35,7 +35,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...TEXT_VARIANTS,

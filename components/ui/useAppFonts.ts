@@ -2,9 +2,9 @@ import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { ICON_FONT } from './Icon';
-
 import { FONTS } from '@/lib/theme/tokens';
+
+import { ICON_FONT } from './Icon';
 
 // Starts before the first render. After a failure the system font is used.
 const fontLoading = loadAsync({

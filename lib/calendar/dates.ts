@@ -45,8 +45,8 @@ export function countDaysInMonth(year: number, month: number): number {
 
 export function isValidDate(text: string): boolean {
   if (!ISO_PATTERN.test(text)) return false;
-const day = getDayOfMonth(text);
-return day <= 28 || day <= countDaysInMonth(getYear(text), getMonth(text));
+  const day = getDayOfMonth(text);
+  return day <= 28 || day <= countDaysInMonth(getYear(text), getMonth(text));
 }
 
 /** Uses UTC timestamps because it runs in loops, where a dayjs call costs 17 µs on Hermes. */

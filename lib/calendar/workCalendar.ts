@@ -1,8 +1,22 @@
 import type { DateRange } from './dateRange';
-import { buildDate, countDaysInMonth, getDayOfMonth, getMonthIndex, getWeekday, splitMonthIndex, type IsoDate } from './dates';
+import {
+  buildDate,
+  countDaysInMonth,
+  getDayOfMonth,
+  getMonthIndex,
+  getWeekday,
+  splitMonthIndex,
+  type IsoDate,
+} from './dates';
 import { getHolidays, type Holiday } from './holidays';
-import { memoizeByKey } from './memoizeByKey';
-import { findChangeInForce, type DayCost, type EveName, type WorkPattern, type WorkTerms } from './workPattern';
+import { memoizeByKey } from '../memoizeByKey';
+import {
+  findChangeInForce,
+  type DayCost,
+  type EveName,
+  type WorkPattern,
+  type WorkTerms,
+} from './workPattern';
 
 export interface CalendarDay {
   date: IsoDate;
@@ -22,7 +36,10 @@ export interface WorkCalendar {
   getDays: (range: DateRange) => CalendarDay[];
 }
 
-const EVES_BY_DECEMBER_DAY: Partial<Record<number, EveName>> = { 24: 'christmasEve', 31: 'newYearsEve' };
+const EVES_BY_DECEMBER_DAY: Partial<Record<number, EveName>> = {
+  24: 'christmasEve',
+  31: 'newYearsEve',
+};
 
 function getWorkTerms(pattern: WorkPattern, date: IsoDate): WorkTerms {
   return (pattern.changes && findChangeInForce(pattern.changes, date)) ?? pattern;
@@ -31,7 +48,9 @@ function getWorkTerms(pattern: WorkPattern, date: IsoDate): WorkTerms {
 /** A holiday counts only if the terms that grant it are in force on its date. */
 function mapHolidaysByDate(pattern: WorkPattern, year: number): Map<IsoDate, Holiday> {
   const holidays = [pattern, ...(pattern.changes ?? [])].flatMap((terms) =>
-    getHolidays(terms.state, year, terms.localHolidays ?? pattern.localHolidays).filter((holiday) => getWorkTerms(pattern, holiday.date) === terms),
+    getHolidays(terms.state, year, terms.localHolidays ?? pattern.localHolidays).filter(
+      (holiday) => getWorkTerms(pattern, holiday.date) === terms,
+    ),
   );
   return new Map(holidays.map((holiday) => [holiday.date, holiday]));
 }

@@ -15,7 +15,8 @@ export const deviceServices: DeviceServices = {
   getNow: () => new Date(),
   createId: randomUUID,
   // In a browser, getLocales loads locale data and delays the launch.
-getLanguageCode: () => Platform.OS === 'web' ? navigator.language.split('-')[0] : getLocales()[0].languageCode,
+  getLanguageCode: () =>
+    Platform.OS === 'web' ? navigator.language.split('-')[0] : getLocales()[0].languageCode,
   // In a browser, expo-linking would replace the page and discard an open form.
   openUrl:
     Platform.OS === 'web' ? async (url) => window.open(url, '_blank', 'noreferrer') : openURL,

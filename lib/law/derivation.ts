@@ -23,7 +23,13 @@ const NOTICE_IDS = [
 ] as const;
 
 const citationSchema = v.picklist(Object.keys(CITATIONS) as CitationId[]);
-const valuesSchema = v.record(v.string(), v.custom<number | IsoDate>((value) => typeof value === 'string' ? isValidDate(value) : Number.isFinite(value), 'Expected a finite number or a YYYY-MM-DD date'));
+const valuesSchema = v.record(
+  v.string(),
+  v.custom<number | IsoDate>(
+    (value) => (typeof value === 'string' ? isValidDate(value) : Number.isFinite(value)),
+    'Expected a finite number or a YYYY-MM-DD date',
+  ),
+);
 
 export const stepSchema = v.object({
   id: v.picklist(STEP_IDS),

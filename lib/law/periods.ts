@@ -5,11 +5,12 @@ import {
   countDaysInMonth,
   getDayOfMonth,
   getMonth,
-  getMonthIndex, getYear, isValidDate, splitMonthIndex,
+  getMonthIndex,
+  getYear,
+  isValidDate,
+  splitMonthIndex,
   type IsoDate,
 } from '../calendar/dates';
-
-
 
 /**
  * §§ 187(2), 188(2) and (3) BGB: the day before the same day number `monthCount` months later,
@@ -17,10 +18,7 @@ import {
  */
 export function getPeriodEnd(startDate: IsoDate, monthCount: number): IsoDate {
   const { year, month } = splitMonthIndex(getMonthIndex(startDate) + monthCount);
-  const sameDayNumber = buildDate(
-    year, month,
-    getDayOfMonth(startDate),
-  );
+  const sameDayNumber = buildDate(year, month, getDayOfMonth(startDate));
   return isValidDate(sameDayNumber) ? addDays(sameDayNumber, -1) : getMonthRange(sameDayNumber).to;
 }
 

@@ -13,7 +13,11 @@ interface PlanSuffix {
 }
 
 /** The index of the earliest suffix with the least total cost after a gap from `gapStart`. */
-function findBestIndex(suffixes: readonly PlanSuffix[], gapStart: number, getGapCost: GapCost): number {
+function findBestIndex(
+  suffixes: readonly PlanSuffix[],
+  gapStart: number,
+  getGapCost: GapCost,
+): number {
   let bestIndex = 0;
   let bestCost = Infinity;
   for (let index = 0; index < suffixes.length; index++) {
@@ -26,7 +30,11 @@ function findBestIndex(suffixes: readonly PlanSuffix[], gapStart: number, getGap
   return bestIndex;
 }
 
-function prependCandidate(candidate: Candidate, suffixes: readonly PlanSuffix[], getGapCost: GapCost): PlanSuffix {
+function prependCandidate(
+  candidate: Candidate,
+  suffixes: readonly PlanSuffix[],
+  getGapCost: GapCost,
+): PlanSuffix {
   const gapStart = candidate.lastIndex + 1;
   const next = suffixes[findBestIndex(suffixes, gapStart, getGapCost)];
   const gapCost = getGapCost(gapStart, next.firstIndex) + next.gapCost;
@@ -37,7 +45,11 @@ function prependCandidate(candidate: Candidate, suffixes: readonly PlanSuffix[],
  * Drops the suffixes after the best one for a gap that starts at `first`. The gap cost is convex,
  * so they cannot win for an earlier start either.
  */
-function mergeSuffixes(first: PlanSuffix[], later: PlanSuffix[], getGapCost: GapCost): PlanSuffix[] {
+function mergeSuffixes(
+  first: PlanSuffix[],
+  later: PlanSuffix[],
+  getGapCost: GapCost,
+): PlanSuffix[] {
   if (first.length === 0) return later;
   const merged = first.slice();
   for (const suffix of later) merged.push(suffix);
@@ -45,11 +57,17 @@ function mergeSuffixes(first: PlanSuffix[], later: PlanSuffix[], getGapCost: Gap
 }
 
 /** Among the plans with the best score, the one with the least sum of squared workday gaps. */
-export function findEvenestPlan(workdays: readonly Workday[], table: ScoreTable, wishMask: number): Candidate[] {
+export function findEvenestPlan(
+  workdays: readonly Workday[],
+  table: ScoreTable,
+  wishMask: number,
+): Candidate[] {
   const getGapCost = createGapCost(workdays);
-  const emptySuffixes: PlanSuffix[] = [{ firstIndex: workdays.length - 1, gapCost: 0, candidate: null, next: null }];
+  const emptySuffixes: PlanSuffix[] = [
+    { firstIndex: workdays.length - 1, gapCost: 0, candidate: null, next: null },
+  ];
   const stateCount = (wishMask + 1) * (table.totalUnits + 1) * workdays.length;
-const cache = new Array<PlanSuffix[] | undefined>(stateCount);
+  const cache = new Array<PlanSuffix[] | undefined>(stateCount);
 
   /** The evenest suffix for each break that can come next in an optimal plan, sorted by `firstIndex`. */
   function listSuffixes(index: number, unmetWishes: number, units: number): PlanSuffix[] {
@@ -60,7 +78,11 @@ const cache = new Array<PlanSuffix[] | undefined>(stateCount);
 
     let suffixes: PlanSuffix[] = [];
     for (const candidate of table.listOptimalCandidates(index, unmetWishes, units)) {
-      const following = listSuffixes(candidate.nextIndex, unmetWishes & ~candidate.wishMask, units - table.countUnits(candidate));
+      const following = listSuffixes(
+        candidate.nextIndex,
+        unmetWishes & ~candidate.wishMask,
+        units - table.countUnits(candidate),
+      );
       if (candidate.cost > 0) suffixes.push(prependCandidate(candidate, following, getGapCost));
       else suffixes = mergeSuffixes(suffixes, following, getGapCost);
     }
@@ -69,12 +91,12 @@ const cache = new Array<PlanSuffix[] | undefined>(stateCount);
   }
 
   // Workday 0 is a sentinel, so the first gap starts at 1.
-const plans = listSuffixes(0, wishMask, table.totalUnits);
-const plan: Candidate[] = [];
-let node: PlanSuffix | null = plans[findBestIndex(plans, 1, getGapCost)];
-while (node?.candidate) {
-  plan.push(node.candidate);
-  node = node.next;
-}
+  const plans = listSuffixes(0, wishMask, table.totalUnits);
+  const plan: Candidate[] = [];
+  let node: PlanSuffix | null = plans[findBestIndex(plans, 1, getGapCost)];
+  while (node?.candidate) {
+    plan.push(node.candidate);
+    node = node.next;
+  }
   return plan;
 }

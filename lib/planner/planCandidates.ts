@@ -4,7 +4,7 @@ import type { Timeline, Workday } from './timeline';
 import type { WishMatcher } from './wishes';
 import type { DateRange } from '../calendar/dateRange';
 import type { IsoDate } from '../calendar/dates';
-import { memoizeByKey } from '../calendar/memoizeByKey';
+import { memoizeByKey } from '../memoizeByKey';
 
 /** Leave on the workdays `firstIndex` to `lastIndex`. With `cost` 0, working on `firstIndex`. */
 export interface Candidate {
@@ -30,7 +30,7 @@ export interface CandidateOptions {
 /** The rules in force on each workday, which differ after a change of the working week. */
 function listRulesByWorkday({ days, workdays }: Timeline, style: PlanStyle): BreakRules[] {
   const getRules = memoizeByKey((week: readonly number[]) => getBreakRules(style, week));
-return workdays.map(({ dayIndex }) => getRules(days[dayIndex].workdays));
+  return workdays.map(({ dayIndex }) => getRules(days[dayIndex].workdays));
 }
 
 /** The first workday from `startIndex` on that starts a kept range, or `workdays.length`. */

@@ -26,12 +26,18 @@ interface ScoreTableInput {
 type ScoreRow = number[] | null;
 
 /** Raises each element of `row` to the score of taking a candidate and continuing with `nextRow`. */
-function improveRow(row: number[], nextRow: readonly number[], costUnits: number, candidateScore: number, extraScores: readonly number[] | undefined): void {
+function improveRow(
+  row: number[],
+  nextRow: readonly number[],
+  costUnits: number,
+  candidateScore: number,
+  extraScores: readonly number[] | undefined,
+): void {
   for (let units = row.length - 1; units >= costUnits; units--) {
     let score = candidateScore + nextRow[units - costUnits];
     if (extraScores) score += extraScores[units];
-// If this budget is infeasible, so is every smaller one.
-if (score === -Infinity) return;
+    // If this budget is infeasible, so is every smaller one.
+    if (score === -Infinity) return;
     if (score > row[units]) row[units] = score;
   }
 }

@@ -24,7 +24,7 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
   tab: { fontFamily: FONTS.semiBold, fontSize: 11, lineHeight: 14 },
-miniature: { fontFamily: FONTS.regular, fontSize: 10, lineHeight: 14 },
-miniatureStrong: { fontFamily: FONTS.semiBold, fontSize: 10, lineHeight: 14 },
+  miniature: { fontFamily: FONTS.regular, fontSize: 10, lineHeight: 14 },
+  miniatureStrong: { fontFamily: FONTS.semiBold, fontSize: 10, lineHeight: 14 },
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;

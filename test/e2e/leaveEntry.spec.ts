@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 const getBalticRow = (app) => app.screen.getByRole('button', { name: /Ostsee/ });
 
 async function swipeLeft(page, locator) {
-  await locator.scrollIntoViewIfNeeded();
+  await locator.click({ trial: true });
   const { y, height } = await locator.boundingBox();
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, x) =>

@@ -48,7 +48,7 @@ export function BridgeSearch({ form }: { form: PlannerForm }): ReactNode {
 
   function showResults(): void {
     unpinRows();
-    if (rows.length > 0) listRef.current?.scrollToIndex({ index: 0 });
+    if (rows.length > 0) listRef.current?.scrollToItem({ item: rows[0] });
     else if (budget !== null && scope) listRef.current?.scrollToEnd();
   }
 

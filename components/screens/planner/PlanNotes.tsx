@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useOverdraftWarning } from '@/components/account/useOverdraftWarning';
 import { Banner } from '@/components/ui/Banner';
@@ -17,7 +17,11 @@ import { useBreakCommands } from './useBreakCommands';
 import type { YearPlanState } from './useYearPlan';
 
 /** Explains an empty plan, leftover days, dropped wishes, deadlines and each year's share. */
-export function PlanNotes({ plan }: { plan: NonNullable<YearPlanState['plan']> }): ReactNode {
+export const PlanNotes = memo(function PlanNotes({
+  plan,
+}: {
+  plan: NonNullable<YearPlanState['plan']>;
+}): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { calendar } = useAccount();
@@ -74,4 +78,4 @@ export function PlanNotes({ plan }: { plan: NonNullable<YearPlanState['plan']> }
       {notes.length > 0 && <Banner text={notes.join('\n')} />}
     </>
   );
-}
+});

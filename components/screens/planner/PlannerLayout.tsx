@@ -37,11 +37,12 @@ type Props<Item> = Omit<ComponentProps<typeof ListScreen<Item>>, 'title'> & { fo
 export function PlannerLayout<Item>({ form, children, ...listProps }: Props<Item>): ReactNode {
   const { t } = useLocale();
   const { preset } = form;
-// The inputs and the headline figure update first; the cards follow at low priority.
-const items = useDeferredValue(listProps.items, []);
+  // The inputs and the headline figure update first; the cards follow at low priority.
+  const items = useDeferredValue(listProps.items, []);
   return (
     <ListScreen
-      {...listProps} items={items}
+      {...listProps}
+      items={items}
       title={t('tabs.Planner')}
       isRoot
       actions={<ScenariosButton />}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { BreakTimeline } from '@/components/calendar/BreakTimeline';
 import { Legend } from '@/components/calendar/Legend';
@@ -39,6 +39,7 @@ export function YearPlanner({ form }: { form: PlannerForm }): ReactNode {
   const budget = budgetField.budget ?? 0;
   const planState = useYearPlan(form, budgetField.budget);
   const { plan } = planState;
+  const deferredPlan = useDeferredValue(plan, null);
   const { bookBreaks, saveAsScenario, areScenariosLocked } = useBreakCommands();
   const [view, setView] = useState<(typeof VIEWS)[number]>('breaks');
   const breaks = plan?.breaks ?? [];
@@ -93,7 +94,7 @@ export function YearPlanner({ form }: { form: PlannerForm }): ReactNode {
       {planState.isRangeTooLong && (
         <ErrorText>{t('planner.rangeTooLong', { months: MAX_PLAN_MONTHS })}</ErrorText>
       )}
-      {plan && <PlanNotes plan={plan} />}
+      {deferredPlan && <PlanNotes plan={deferredPlan} />}
       {hasBreaks && (
         <Segmented
           label={t('planner.yourPlan')}

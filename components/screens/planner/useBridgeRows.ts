@@ -18,9 +18,11 @@ interface BridgeRows {
   unpinRows: () => void;
 }
 
+const NO_ROWS: BridgeRow[] = [];
+
 export function useBridgeRows(scope: SearchScope | null, budget: number | null): BridgeRows {
   const { calendar, entries } = useAccount();
-  const [pinnedRows, setPinnedRows] = useState<BridgeRow[]>([]);
+  const [pinnedRows, setPinnedRows] = useState(NO_ROWS);
 
   const rows = useMemo(() => {
     if (!scope || budget === null) return [];
@@ -38,6 +40,6 @@ export function useBridgeRows(scope: SearchScope | null, budget: number | null):
     rows,
     pinRow: (row) =>
       setPinnedRows((current) => [...current.filter(({ key }) => key !== row.key), row]),
-    unpinRows: () => setPinnedRows([]),
+    unpinRows: () => setPinnedRows(NO_ROWS),
   };
 }

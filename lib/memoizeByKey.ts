@@ -1,5 +1,7 @@
 /** Caches the result of `computeValue` for each key, compared by identity. */
-export function memoizeByKey<Key, Value extends object>(computeValue: (key: Key) => Value): (key: Key) => Value {
+export function memoizeByKey<Key, Value extends object>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
     let value = cache.get(key);
