@@ -17,12 +17,10 @@ export function BalanceHero({ ledgerYear, actions, children }: Props): ReactNode
   const { t, formatNumber } = useLocale();
   const { year, entitlement, carriedOver, adjustment, taken, planned, lapsed, remaining } =
     ledgerYear;
-  const credits = [
+  const sumLines = [
     t('account.sum.credits', { entitlement, carriedOver }),
     adjustment !== 0 &&
       t('account.sum.adjustment', { sign: adjustment < 0 ? '−' : '+', days: Math.abs(adjustment) }),
-  ];
-  const debits = [
     t('account.sum.debits', { taken, planned }),
     lapsed > 0 && t('account.sum.lapsed', { days: lapsed }),
   ];
@@ -36,7 +34,7 @@ export function BalanceHero({ ledgerYear, actions, children }: Props): ReactNode
     >
       <BalanceMeter ledgerYear={ledgerYear} />
       <Text variant="small" color="onHeroMuted">
-        {[credits, debits].map((terms) => terms.filter(Boolean).join(' ')).join('\n')}
+        {sumLines.filter(Boolean).join('\n')}
       </Text>
       {children}
     </Hero>

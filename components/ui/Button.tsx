@@ -7,7 +7,7 @@ import { createThemedStyles, useColors } from '@/providers/ThemeProvider';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { getSpokenLabel, Touchable } from './Touchable';
 
 const LABEL_COLORS = {
   primary: 'onPrimary',
@@ -49,7 +49,7 @@ export function Button({
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      aria-label={context ? `${label}: ${context}` : label}
+      aria-label={getSpokenLabel(label, context)}
       style={[styles.base, styles[variant], isCompact && styles.compact, fills && styles.fill]}
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}

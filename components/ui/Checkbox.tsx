@@ -7,7 +7,7 @@ import { createThemedStyles } from '@/providers/ThemeProvider';
 import { Hint } from './Hint';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { getSpokenLabel, Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -37,7 +37,7 @@ export function Checkbox({
       role={role}
       aria-checked={isChecked}
       disabled={isDisabled}
-      aria-label={context && `${label}: ${context}`}
+      aria-label={getSpokenLabel(label, context ?? hint)}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TARGET_SIZE } from '@/lib/theme/tokens';
 
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { getSpokenLabel, Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -16,11 +16,7 @@ interface Props {
 /** A secondary action that looks like a text link. */
 export function LinkButton({ label, context, onPress }: Props): ReactNode {
   return (
-    <Touchable
-      aria-label={context && `${label}: ${context}`}
-      onPress={onPress}
-      style={styles.target}
-    >
+    <Touchable aria-label={getSpokenLabel(label, context)} onPress={onPress} style={styles.target}>
       <Text variant="smallStrong" color="primary" style={styles.label}>
         {label}
       </Text>

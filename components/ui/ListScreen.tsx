@@ -1,11 +1,15 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SPACE } from '@/lib/theme/tokens';
 
 import { Column } from './Column';
 import { ListGroupItem } from './ListGroup';
 import { COLUMN_STYLES, ScreenFrame, SCROLL_PROPS, type ScreenFrameProps } from './ScreenFrame';
+
+export interface ListScreenHandle {
+  scrollToItems: () => void;
+}
 
 interface Props<Item> extends ScreenFrameProps {
   items: readonly Item[];
@@ -17,7 +21,7 @@ interface Props<Item> extends ScreenFrameProps {
   initialItemCount?: number;
   /** Scrolls below the items. `children` scroll above them. */
   after?: ReactNode;
-  listRef?: Ref<FlatList<Item>>;
+  ref?: Ref<ListScreenHandle>;
 }
 
 /** A screen whose main content is a virtualised list. */
@@ -28,10 +32,20 @@ export function ListScreen<Item>({
   layout = 'rows',
   initialItemCount = 10,
   after,
-  listRef,
+  ref,
   children,
   ...frameProps
 }: Props<Item>): ReactNode {
+  const listRef = useRef<FlatList<Item>>(null);
+  const headerHeightRef = useRef(0);
+  useImperativeHandle(ref, () => ({
+    scrollToItems: () => listRef.current?.scrollToOffset({ offset: headerHeightRef.current }),
+  }));
+
+  function storeHeaderHeight({ nativeEvent }: LayoutChangeEvent): void {
+    headerHeightRef.current = nativeEvent.layout.height;
+  }
+
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
@@ -48,7 +62,13 @@ export function ListScreen<Item>({
             <View style={index > 0 && styles.card}>{renderItem(item)}</View>
           )
         }
-        ListHeaderComponent={children ? <Column style={styles.header}>{children}</Column> : null}
+        ListHeaderComponent={
+          children ? (
+            <Column onLayout={storeHeaderHeight} style={styles.header}>
+              {children}
+            </Column>
+          ) : null
+        }
         ListFooterComponent={after ? <Column style={styles.footer}>{after}</Column> : null}
         initialNumToRender={initialItemCount}
         maxToRenderPerBatch={initialItemCount}

@@ -1,11 +1,11 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, RADIUS, SPACE } from '@/lib/theme/tokens';
 import { useLocale } from '@/providers/LanguageProvider';
-import { createThemedStyles, useColors } from '@/providers/ThemeProvider';
+import { createThemedStyles } from '@/providers/ThemeProvider';
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -34,7 +34,7 @@ export function Sheet(props: Props): ReactNode {
 function SheetModal({ title, isOpen, onClose, onHidden, children }: Props): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();
-  const colors = useColors();
+
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
 
@@ -42,11 +42,14 @@ function SheetModal({ title, isOpen, onClose, onHidden, children }: Props): Reac
     <Modal
       aria-label={title}
       isVisible={isOpen}
-      onBackdropPress={onClose}
+
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       onModalWillShow={Keyboard.dismiss}
-      backdropColor={colors.backdrop}
+      // The default backdrop reads element.ref, which React 19 reports as an error in a browser.
+      customBackdrop={
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      }
       deviceWidth={width}
       deviceHeight={height + insets.top + insets.bottom}
       animationInTiming={200}
@@ -76,6 +79,7 @@ function SheetModal({ title, isOpen, onClose, onHidden, children }: Props): Reac
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop, outlineWidth: 0 },
   modal: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     width: '100%',

@@ -13,12 +13,21 @@ interface Props extends TextProps {
   isTabular?: boolean;
 }
 
+/** Keeps long German words on one line at the largest system text sizes. */
+const MAX_HEADING_SCALE = 1.5;
+
+/** Keeps "31. März" and "§ 7" together. */
+function preventLineBreaks(text: string): string {
+  return text.replace(/(\b\d{1,2}\.|§) /g, '$1\u00A0');
+}
+
 export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isCentered,
   isTabular,
   style,
+  children,
   ...props
 }: Props): ReactNode {
   const colorStyles = useColorStyles();
@@ -32,8 +41,11 @@ export const Text = memo(function Text({
         isTabular && styles.tabular,
         style,
       ]}
+      maxFontSizeMultiplier={variant === 'heading' ? MAX_HEADING_SCALE : undefined}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? preventLineBreaks(children) : children}
+    </NativeText>
   );
 });
 

@@ -24,6 +24,11 @@ function getMissingKeyProps(role: Props['role'], onPress: () => void): object {
   };
 }
 
+/** Distinguishes controls that share a visible `label`: "Book: 7 May 2027". */
+export function getSpokenLabel(label: string, context: string | undefined): string {
+  return context ? `${label}: ${context}` : label;
+}
+
 /** The base of every control: a role and pressed feedback. */
 export function Touchable({ role = 'button', style, onPress, ...props }: Props): ReactNode {
   return (

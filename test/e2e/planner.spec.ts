@@ -9,6 +9,32 @@ test('a double tap on Book books one bridge', async ({ app }) => {
   await expect(app.figure).toHaveText('29');
 });
 
+test('Find scrolls to the results', async ({ app }) => {
+  await app.launch({ sample: 'leaver' });
+  await app.openTab('Planner');
+  await app.breakCards.nth(3).waitFor();
+  await app.pressButton('Find');
+  await expect(app.breakCards.nth(1)).toBeInViewport({ ratio: 1 });
+});
+
+test('a plan across New Year does not overdraw the used-up year', async ({ app }) => {
+  await app.launch({ today: '2026-10-12', owned: true });
+  await app.completeOnboarding({ contractDays: 30, usedBefore: 30, consent: null });
+  await app.openTab('Planner');
+  await app.pressRadio('Year plan');
+  await app.pressButton('Book all');
+  await expect(app.hero).toContainText(/Leave account 2027[^]*30 planned/);
+});
+
+test('the planner tab drops the dates of an expiry banner', async ({ app }) => {
+  await app.launch({ sample: 'leaver' });
+  await app.pressButton('Plan these days');
+  await app.getText('8 Jan – 31 Mar 2027').waitFor();
+  await app.openTab('Overview');
+  await app.openTab('Planner');
+  await expect(app.getText('8 Jan – 31 Dec 2027')).toBeVisible();
+});
+
 test('another length of a bridge is one tap away', async ({ app }) => {
   await app.launch({ sample: 'leaver', today: '2027-04-20' });
   await app.openTab('Planner');

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
 
 import { Legend } from '@/components/calendar/Legend';
 import { TradeHero } from '@/components/calendar/TradeHero';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Heading } from '@/components/ui/Heading';
+import type { ListScreenHandle } from '@/components/ui/ListScreen';
 import { getBreakKey, type Break } from '@/lib/planner/breaks';
 import { useLocale } from '@/providers/LanguageProvider';
 import { useAction } from '@/providers/useAction';
@@ -28,7 +28,7 @@ export function BridgeSearch({ form }: { form: PlannerForm }): ReactNode {
   const { rows, pinRow, unpinRows } = useBridgeRows(scope, budget);
   const { bookBreaks, saveAsScenario, areScenariosLocked } = useBreakCommands();
   const [selectedKeys, setSelectedKeys] = useState<string[]>([]);
-  const listRef = useRef<FlatList<BridgeRow>>(null);
+  const listRef = useRef<ListScreenHandle>(null);
 
   const openRows = rows.filter((row) => !row.bookedBridge);
   const selected = openRows
@@ -48,14 +48,13 @@ export function BridgeSearch({ form }: { form: PlannerForm }): ReactNode {
 
   function showResults(): void {
     unpinRows();
-    if (rows.length > 0) listRef.current?.scrollToItem({ item: rows[0] });
-    else if (budget !== null && scope) listRef.current?.scrollToEnd();
+    if (budget !== null && scope) listRef.current?.scrollToItems();
   }
 
   return (
     <PlannerLayout
       form={form}
-      listRef={listRef}
+      ref={listRef}
       items={rows}
       getKey={({ key }) => key}
       renderItem={(row) => (

@@ -48,7 +48,7 @@ export const exchange = {
     },
     newerVersion: {
       title: 'Bitte aktualisiere Langfrei',
-      text: 'Deine Daten stammen aus einer neueren Version der App. Sie bleiben unberührt, bis diese Version sie öffnet.',
+      text: 'Deine Daten stammen aus einer neueren Version der App. Sie bleiben unverändert, bis du die App aktualisiert hast.',
     },
     crash: {
       title: 'Da ist etwas schiefgegangen',

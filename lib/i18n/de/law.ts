@@ -12,7 +12,7 @@ export const law = {
   steps: {
     statutoryMinimum: {
       formula: '{{days, number}} × {{daysPerWeek}} ÷ 6 = {{result, number}}',
-      reason: 'Mindesturlaub, umgerechnet von der Sechs-Tage-Woche des Gesetzes',
+      reason: 'Mindesturlaub für deine Woche',
     },
     youthMinimum: {
       formula: '{{days, number}} × {{daysPerWeek}} ÷ 6 = {{result, number}}',

@@ -14,7 +14,6 @@ export const planner = {
     leaveDates_one: '{{count, number}} Urlaubstag: {{range}}',
     leaveDates_other: '{{count, number}} Urlaubstage: {{range}}',
     daysOff: '{{daysOff, days}} frei: {{range}}',
-    daysOffWithBooked: '{{daysOff, days}} frei mit gebuchtem Urlaub: {{range}}',
     bridgeBudget: 'Urlaubstage je Auszeit',
     planBudget: 'Urlaubstage insgesamt',
     decreaseBudget: 'Ein Tag weniger',
@@ -52,7 +51,7 @@ export const planner = {
       'Keine Auszeit dieses Stils passt zu den Urlaubstagen und dem Zeitraum. Versuch einen anderen Stil, mehr Tage oder einen längeren Zeitraum.',
     scopeProblems: {
       outsideEmployment:
-        'Dieser Zeitraum liegt außerhalb deines Arbeitsverhältnisses. Einen neuen Job trägst du unter Einstellungen, Arbeitsverhältnis ein.',
+        'Dieser Zeitraum liegt außerhalb deines Arbeitsverhältnisses. Einen neuen Job trägst du unter Einstellungen, Job ein.',
       noWorkdays: 'In diesem Zeitraum hast du schon durchgehend frei.',
       allBlocked:
         'Deine Sperrzeiten und die Auswahl zu den Schulferien schließen jeden Arbeitstag in diesem Zeitraum aus.',
@@ -111,6 +110,7 @@ export const planner = {
       'Bis zum {{deadline, dayMonth}} kommen zu wenige Arbeitstage infrage. Nicht unterzubringen: {{days, days}}.',
     keptDropped:
       'Die Auszeit vom {{range}}, die du behalten wolltest, passt nicht mehr zu den Urlaubstagen und dem Zeitraum.',
+    withBooked: 'Mit schon gebuchtem Urlaub',
   },
   scenarios: {
     title: 'Szenarien',

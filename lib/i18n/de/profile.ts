@@ -29,7 +29,7 @@ export const profile = {
     contractDaysHint: 'Optional. Ohne Angabe gilt der gesetzliche Mindesturlaub.',
     contractWeeks_one: 'Das ist {{count, number}} Woche bei einer {{daysPerWeek}}-Tage-Woche.',
     contractWeeks_other: 'Das sind {{count, number}} Wochen bei einer {{daysPerWeek}}-Tage-Woche.',
-    otherWeek: 'Geht dein Vertrag von einer anderen Woche aus?',
+    otherWeek: 'Gilt die Zahl für eine andere Woche?',
     otherWeekText:
       'Verträge nennen den Urlaub oft für eine Vollzeitwoche. „Werktage“ steht für eine Sechs-Tage-Woche.',
     convertFromWeek: 'Für {{week}} Tage: {{days, number}} übernehmen',
@@ -66,7 +66,7 @@ export const profile = {
     kindMissing: 'Wähle oben, ob es eine Änderung oder eine Korrektur ist.',
   },
   employment: {
-    title: 'Arbeitsverhältnis',
+    title: 'Job',
     summary: 'Eintritt, Austritt, neuer Job',
     startHint: 'Leer lassen, wenn du schon länger dabei bist.',
     endHint: 'Leer lassen, wenn kein Ende feststeht.',
@@ -75,7 +75,7 @@ export const profile = {
     newJobText:
       'Das Konto beginnt neu. Frühere Einträge bleiben, zählen aber nicht mehr. Gelöscht werden:\n• Resturlaub, genommene Tage, Anpassungen\n• datierte Änderungen im Profil\n• künftige eigene freie Tage\n• die Regel für Heiligabend und Silvester',
     newJobInFuture:
-      'Nach dem Speichern siehst du das Konto deines jetzigen Jobs nicht mehr. Brauchst du es noch, trag unter Arbeitsverhältnis den letzten Tag ein und komm zum Start des neuen Jobs wieder.',
+      'Nach dem Speichern siehst du das Konto deines jetzigen Jobs nicht mehr. Brauchst du es noch, trag unter „Job“ den letzten Tag ein und komm zum Start des neuen Jobs wieder.',
   },
   extraLeave: {
     title: 'Zusatzurlaub',

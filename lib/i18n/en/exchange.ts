@@ -47,7 +47,7 @@ export const exchange = {
     },
     newerVersion: {
       title: 'Please update Langfrei',
-      text: 'Your data was saved by a newer version of the app. It stays untouched until that version opens it.',
+      text: 'Your data was saved by a newer version of the app. It stays untouched until you have updated.',
     },
     crash: {
       title: 'Something went wrong',

@@ -11,7 +11,7 @@ export const law = {
   steps: {
     statutoryMinimum: {
       formula: '{{days, number}} × {{daysPerWeek}} ÷ 6 = {{result, number}}',
-      reason: 'Statutory minimum, converted from the statute’s six-day week',
+      reason: 'Statutory minimum for your week',
     },
     youthMinimum: {
       formula: '{{days, number}} × {{daysPerWeek}} ÷ 6 = {{result, number}}',

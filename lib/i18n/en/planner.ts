@@ -14,7 +14,6 @@ export const planner = {
     leaveDates_one: '{{count, number}} leave day: {{range}}',
     leaveDates_other: '{{count, number}} leave days: {{range}}',
     daysOff: '{{daysOff, days}} off: {{range}}',
-    daysOffWithBooked: '{{daysOff, days}} off with booked leave: {{range}}',
     bridgeBudget: 'Leave budget per break',
     planBudget: 'Total leave budget',
     decreaseBudget: 'One day less',
@@ -107,6 +106,7 @@ export const planner = {
     deadlineMissed:
       'Too few workdays are open before {{deadline, dayMonth}}, which leaves {{days, days}} unplanned.',
     keptDropped: 'Your kept break of {{range}} no longer fits this budget and these dates.',
+    withBooked: 'Includes leave that is already booked',
   },
   scenarios: {
     title: 'Scenarios',
