@@ -28,6 +28,8 @@ export interface ProRataInput extends LeaveTerms, EmploymentYear {
 
 export interface ProRata extends WeightedLeave {
   proRataCase: ProRataCase;
+  /** `value` before rounding to two decimals, for calculations that continue from it. */
+  unroundedValue: number;
 }
 
 function weighTerms(input: ProRataInput, range: DateRange): WeightedLeave {
@@ -115,7 +117,7 @@ function countPartYearDisabilityMonths(input: ProRataInput): number {
 export function calculateProRata(input: ProRataInput): ProRata {
   const proRataCase = getProRataCase(input);
   const claim = calculateClaim(input, proRataCase);
-  if (proRataCase === 'notEmployed') return { ...claim, proRataCase };
+  if (proRataCase === 'notEmployed') return { ...claim, proRataCase, unroundedValue: 0 };
 
   const disabilityMonths = countPartYearDisabilityMonths(input);
   const daysPerWeek = getRecentDaysPerWeek(
@@ -123,8 +125,10 @@ export function calculateProRata(input: ProRataInput): ProRata {
     getEmployedRange(input).to,
     disabilityMonths,
   );
+  const total = addPartYearDisabilityLeave(claim, daysPerWeek, disabilityMonths);
   return roundClaim({
-    ...addPartYearDisabilityLeave(claim, daysPerWeek, disabilityMonths),
+    ...total,
+    unroundedValue: total.value,
     notices: [...claim.notices, ...listEmploymentNotices(input)],
     proRataCase,
   });

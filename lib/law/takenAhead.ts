@@ -1,7 +1,7 @@
 import { createNotice, createStep, type Derivation } from './derivation';
+import type { ProRata } from './proRata';
 import { roundToHundredths } from './rounding';
 import { convertToWeek } from './weekConversion';
-import type { WeightedLeave } from './weightedLeave';
 
 /** The value, in the new working week, of `days` taken beyond the share earned before a change. */
 export function convertDaysTakenAhead(
@@ -28,17 +28,14 @@ export function convertDaysTakenAhead(
  * Adjusts `claim.value` so that subtracting used days at face value gives the converted balance.
  * `usedDays[index]` is what `claim.periods[index]` drew from this claim.
  */
-export function revalueDaysTakenAhead<Claim extends WeightedLeave>(
-  claim: Claim,
-  usedDays: readonly number[],
-): Claim {
+export function revalueDaysTakenAhead(claim: ProRata, usedDays: readonly number[]): ProRata {
   const steps = [...claim.steps];
-  let { value, notices } = claim;
+  let { unroundedValue: value, notices } = claim;
   let balance = 0;
 
   claim.periods.slice(0, -1).forEach((period, index) => {
     const newDaysPerWeek = claim.periods[index + 1].daysPerWeek;
-    balance += claim.value * period.weight - usedDays[index];
+    balance += claim.unroundedValue * period.weight - usedDays[index];
     if (roundToHundredths(balance) >= 0 || newDaysPerWeek === period.daysPerWeek) return;
 
     const ahead = -balance;

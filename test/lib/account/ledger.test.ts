@@ -75,6 +75,17 @@ test('undated days taken after a change of the week are not revalued', () => {
   });
 });
 
+test('the revalued entitlement is rounded only once', () => {
+  const change = {
+    from: '2027-02-08',
+    state: 'DE-NW',
+    workdays: [1, 2, 3, 4, 5, 6],
+    contractDays: 36,
+  };
+  const records = { profile: { changes: [change] }, years: [{ year: 2027, usedBefore: 4 }] };
+  expect(calculateYear(2027, '2027-01-08', records).remaining).toBe(31.2);
+});
+
 test('typing the carried total keeps the later deadline of older days', () => {
   const years = [
     { year: 2027, carriedOver: 5, carryExpiry: 'never' },
