@@ -13,7 +13,9 @@ interface ActionOptions {
   allowsOverlap?: boolean;
 }
 
-/** Wraps an async event handler. If it rejects, an error toast offers to retry its latest version. */
+/**
+ * Wraps an async event handler. If it rejects, an error toast offers to retry its latest version.
+ */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   { failure = 'write', allowsOverlap = false }: ActionOptions = {},

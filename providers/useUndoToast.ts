@@ -3,7 +3,9 @@ import { useToastActions, type ToastMessage } from './ToastProvider';
 
 const WATCHED_RECORDS = ['years', 'entries', 'scenarios', 'results'] as const;
 
-/** Shows a toast until the next change of the records, which its undo action could conflict with. */
+/**
+ * Shows a toast until the next change of the records, which its undo action could conflict with.
+ */
 export function useUndoToast(): (toast: ToastMessage) => void {
   const { showToast, dismissToast } = useToastActions();
   const { subscribe, getSnapshot } = useData();

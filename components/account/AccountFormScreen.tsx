@@ -34,15 +34,9 @@ export function AccountFormScreen({
   const commitWithUndo = useUndoableCommit();
   const revertChange = ({ profile }: Account): Account =>
     updateProfile(account, { adConsent: profile.adConsent });
-  const changes =
-    applyChange && formProps.isDirty
-      ? listYearChanges(
-          ledger,
-          calculateLedger(applyChange(account), today),
-          account.profile.firstYear,
-        )
-      : null;
-
+  const draftLedger =
+    applyChange && formProps.isDirty ? calculateLedger(applyChange(account), today) : null;
+  const changes = draftLedger && listYearChanges(ledger, draftLedger, account.profile.firstYear);
   const mainChange = changes?.find(({ lastYear }) => lastYear >= getYear(today)) ?? changes?.[0];
 
   return (

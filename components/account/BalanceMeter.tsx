@@ -14,7 +14,10 @@ const Tick = memo(function Tick({ kind }: { kind: TickKind }): ReactNode {
   return <View style={[styles.tick, styles[kind]]} />;
 });
 
-/** One tick per leave day: short if taken, hollow if planned, solid if left. Larger accounts are scaled. */
+/**
+ * One tick per leave day: short if taken, hollow if planned, solid if left. Larger accounts are
+ * scaled.
+ */
 export function BalanceMeter({ ledgerYear }: { ledgerYear: LedgerYear }): ReactNode {
   const styles = useStyles();
   const { taken, planned, remaining } = ledgerYear;

@@ -5,7 +5,9 @@ import { listNewOverdrafts } from '@/lib/account/ledgerComparison';
 import { useAccount } from '@/providers/AccountProvider';
 import { useLocale } from '@/providers/LanguageProvider';
 
-/** Returns a function that gives the warning for saving `entries` into `base`, or an empty string. */
+/**
+ * Returns a function that gives the warning for saving `entries` into `base`, or an empty string.
+ */
 export function useOverdraftWarning(): (entries: readonly LeaveEntry[], base?: Account) => string {
   const { t } = useLocale();
   const { account, calendar, ledger, today } = useAccount();

@@ -21,7 +21,9 @@ interface Props {
 
 const MAX_MONTH_LABELS = 18;
 
-/** Breaks as bars over the months of `range`, on the hero colour. Lists beside it give the dates. */
+/**
+ * Breaks as bars over the months of `range`, on the hero colour. Lists beside it give the dates.
+ */
 export function BreakTimeline({ range, tracks }: Props): ReactNode {
   const { names } = useLocale();
   const styles = useStyles();

@@ -20,7 +20,9 @@ interface Props extends PropsWithChildren {
   status?: ReactNode;
 }
 
-/** Closes after a successful save, stays open after a failed one, and asks before discarding edits. */
+/**
+ * Closes after a successful save, stays open after a failed one, and asks before discarding edits.
+ */
 export function FormScreen({
   title,
   isDirty,

@@ -15,7 +15,9 @@ export interface RangeFields {
   isDirty: boolean;
 }
 
-/** Two date fields within the supported years. Unless it is required, an empty end means one day. */
+/**
+ * Two date fields within the supported years. Unless it is required, an empty end means one day.
+ */
 export function useRangeFields(
   initialRange: DateRange | null,
   { isRequired = false } = {},

@@ -1,5 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { ConsentScreen } from '@/components/screens/consent/ConsentScreen';
@@ -15,7 +16,7 @@ import { MainNavigator } from './MainNavigator';
 import { SingleScreenNavigator } from './NavigationRoot';
 
 // Off by default in a browser, where inactive screens would stay focusable.
-enableScreens(true);
+if (Platform.OS === 'web') enableScreens(true);
 
 function CurrentNavigator(): ReactNode {
   const { reloadData } = useData();

@@ -19,7 +19,10 @@ interface Props extends Pick<
 const ACTIONS_WIDTH = 128;
 const DRAG_THRESHOLD = 12;
 
-/** A row that edits on tap and reveals Edit and Delete on a swipe. Screen readers get both as actions. */
+/**
+ * A row that edits on tap and reveals Edit and Delete on a swipe. Screen readers get both as
+ * actions.
+ */
 export function SwipeRow({ onEdit, onDelete, ...rowProps }: Props): ReactNode {
   const { t } = useLocale();
   const styles = useStyles();

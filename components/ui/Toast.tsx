@@ -12,7 +12,9 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 
-/** Shows the current toast on the focused screen. It takes up layout space, so it covers nothing. */
+/**
+ * Shows the current toast on the focused screen. It takes up layout space, so it covers nothing.
+ */
 export function ToastOutlet({ isErrorOnly }: { isErrorOnly?: boolean }): ReactNode {
   const toast = useCurrentToast();
   const isFocused = useIsFocused();

@@ -1,4 +1,5 @@
-// Renders the app icons in assets/ from one drawing: a holiday and a leave day joined by the ribbon.
+// Renders the app icons in assets/ from one drawing: a holiday and a leave day joined by the
+// ribbon.
 import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from './chromium.js';

@@ -12,7 +12,9 @@ export interface YearEndBalance {
   olderCredits: LeaveCredit[];
 }
 
-/** `expiring`: the deadline is still ahead in that year. `valid`: it does not apply in that year. */
+/**
+ * `expiring`: the deadline is still ahead in that year. `valid`: it does not apply in that year.
+ */
 export type CarryStatus = 'lapsed' | 'expiring' | 'valid';
 
 export const EMPTY_YEAR_END_BALANCE: YearEndBalance = { ownDays: 0, olderCredits: [] };
@@ -41,7 +43,10 @@ function mergeByDeadline(credits: readonly LeaveCredit[]): LeaveCredit[] {
     .filter((credit) => credit.days > 0);
 }
 
-/** The days carried into `typed.year`, sorted by deadline. A typed total replaces the sum of `previous`. */
+/**
+ * The days carried into `typed.year`, sorted by deadline. A typed total replaces the sum of
+ * `previous`.
+ */
 export function listCarriedCredits(
   previous: YearEndBalance,
   typed: LeaveYear,

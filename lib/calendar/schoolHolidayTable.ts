@@ -3,11 +3,13 @@ import type { StateCode } from './states';
 export type SchoolHolidayKind =
   'winter' | 'spring' | 'easter' | 'whitsun' | 'summer' | 'autumn' | 'christmas' | 'freeDay';
 
-/** Space-separated periods, each `MM-DD` or `MM-DD/MM-DD` (inclusive), keyed by their start year. */
+/**
+ * Space-separated periods, each `MM-DD` or `MM-DD/MM-DD` (inclusive), keyed by their start year.
+ */
 type StateTable = Partial<Record<number, Partial<Record<SchoolHolidayKind, string>>>>;
 
-// Dates set by the education ministries of the states, as transcribed by the Schulferienklar project
-// (MIT licence). Movable days of single schools and the dates of the North Sea islands are excluded.
+// Dates set by the education ministries of the states, as transcribed by the Schulferienklar
+// project (MIT licence). Schools' movable days and the North Sea islands' dates are excluded.
 // prettier-ignore
 export const SCHOOL_HOLIDAY_TABLE: Record<StateCode, StateTable> = {
   'DE-BB': {

@@ -4,7 +4,9 @@ import { createEntry, type LeaveEntry } from '../account/leaveEntry';
 import { hasOverlap, type DateRange } from '../calendar/dateRange';
 import type { WorkCalendar } from '../calendar/workCalendar';
 
-/** The fewest planned entries that cover the leave dates of `breaks` without overlapping `booked`. */
+/**
+ * The fewest planned entries that cover the leave dates of `breaks` without overlapping `booked`.
+ */
 export function createBreakEntries(
   calendar: WorkCalendar,
   breaks: readonly Break[],

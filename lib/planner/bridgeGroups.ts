@@ -1,7 +1,9 @@
 import { getBreakKey, type Break } from './breaks';
 import { compareBridges } from './bridges';
 
-/** Bridges that contain the same occasions, best first. A bridge without one forms its own group. */
+/**
+ * Bridges that contain the same occasions, best first. A bridge without one forms its own group.
+ */
 export interface BridgeGroup {
   key: string;
   hasOccasion: boolean;

@@ -69,7 +69,10 @@ export function findEvenestPlan(
   const stateCount = (wishMask + 1) * (table.totalUnits + 1) * workdays.length;
   const cache = new Array<PlanSuffix[] | undefined>(stateCount);
 
-  /** The evenest suffix for each break that can come next in an optimal plan, sorted by `firstIndex`. */
+  /**
+   * The evenest suffix for each break that can come next in an optimal plan, sorted by
+   * `firstIndex`.
+   */
   function listSuffixes(index: number, unmetWishes: number, units: number): PlanSuffix[] {
     if (index === workdays.length || units === 0) return emptySuffixes;
     const key = (unmetWishes * (table.totalUnits + 1) + units) * workdays.length + index;

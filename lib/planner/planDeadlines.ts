@@ -6,7 +6,10 @@ import { getYear, type IsoDate } from '../calendar/dates';
 import type { WorkCalendar } from '../calendar/workCalendar';
 import { sumDays } from '../law/rounding';
 
-/** A range that crosses New Year must use the first year's own days first, unless carrying is agreed. */
+/**
+ * A range that crosses New Year must use the first year's own days first, unless carrying is
+ * agreed.
+ */
 function listYearEndDeadlines(ledger: Ledger, range: DateRange): LeaveCredit[] {
   const year = getYear(range.from);
   if (year === getYear(range.to) || getLedgerYear(ledger, year + 1).typed.carryExpiry) return [];

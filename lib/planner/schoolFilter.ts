@@ -16,7 +16,9 @@ function invertRanges(sortedRanges: readonly DateRange[], bounds: DateRange): Da
   return [...gaps, { from, to: bounds.to }].filter((gap) => gap.from <= gap.to);
 }
 
-/** The parts of `range` that `filter` excludes. Dates without school data satisfy neither filter. */
+/**
+ * The parts of `range` that `filter` excludes. Dates without school data satisfy neither filter.
+ */
 export function listSchoolBlocks(
   filter: SchoolFilter,
   state: StateCode,

@@ -25,7 +25,9 @@ interface ScoreTableInput {
 /** Best scores by remaining units, or null if no budget meets the wishes. */
 type ScoreRow = number[] | null;
 
-/** Raises each element of `row` to the score of taking a candidate and continuing with `nextRow`. */
+/**
+ * Raises each element of `row` to the score of taking a candidate and continuing with `nextRow`.
+ */
 function improveRow(
   row: number[],
   nextRow: readonly number[],

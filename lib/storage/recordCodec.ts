@@ -25,7 +25,9 @@ export function getStorageKey(name: RecordName): string {
   return `langfrei.${name}`;
 }
 
-/** Null for an empty record. Throws if `value` fails its schema, because it could not be read back. */
+/**
+ * Null for an empty record. Throws if `value` fails its schema, because it could not be read back.
+ */
 export function encodeRecord<Name extends RecordName>(
   name: Name,
   value: AppData[Name],

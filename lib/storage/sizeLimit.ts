@@ -9,7 +9,9 @@ export class StorageFullError extends Error {
   }
 }
 
-/** Returns a function that throws `StorageFullError` if the journal could not hold all of `values`. */
+/**
+ * Returns a function that throws `StorageFullError` if the journal could not hold all of `values`.
+ */
 export function createSizeCheck(): (values: RawValues) => void {
   const cache = new Map<string, { text: string | null; byteCount: number }>();
 

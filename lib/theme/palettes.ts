@@ -1,4 +1,5 @@
-// Text and mark pairs meet WCAG AA. `sun` is a text colour only on `hero`; `hairline` is decorative.
+// Text and mark pairs meet WCAG AA. `sun` is a text colour only on `hero`; `hairline` is
+// decorative.
 const light = {
   background: '#F8F4EC',
   surface: '#FFFFFF',

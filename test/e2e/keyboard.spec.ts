@@ -2,7 +2,7 @@ import { expect, test } from './support/fixtures';
 
 const MAX_TAB_PRESSES = 60;
 
-async function tabTo(page, locator) {
+async function focusControl(page, locator) {
   await locator.waitFor();
   for (let count = 0; count < MAX_TAB_PRESSES; count++) {
     if (await locator.evaluate((element) => element === document.activeElement)) return;
@@ -12,13 +12,13 @@ async function tabTo(page, locator) {
 }
 
 async function activateControl(page, locator, key = 'Enter') {
-  await tabTo(page, locator);
+  await focusControl(page, locator);
   await page.keyboard.press(key);
 }
 
 test('a bridge day can be booked from a first launch by keyboard alone', async ({ app, page }) => {
   await app.launch();
-  await tabTo(page, app.getField('Federal state'));
+  await focusControl(page, app.getField('Federal state'));
   await page.keyboard.type('Bav');
   for (const name of ['Get started', 'Decline ads', 'Find bridge days', 'Book: 7 May 2027']) {
     await activateControl(page, app.getButton(name));

@@ -1,4 +1,5 @@
-// The files in test/formats are frozen samples of each format version. Never edit them; add new ones.
+// The files in test/formats are frozen samples of each format version. Never edit them; add
+// new ones.
 import { readFileSync } from 'node:fs';
 
 import { calculateLedger, getLedgerYear } from '@/lib/account/ledger';
