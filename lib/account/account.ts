@@ -1,4 +1,4 @@
-import { countChargedDays, countChargedDaysByYear } from './entryCost';
+import { countChargedDays } from './entryCost';
 import type { LeaveEntry } from './leaveEntry';
 import { getLeaveYear, type LeaveYear } from './leaveYear';
 import type { Profile } from './profile';
@@ -43,15 +43,4 @@ export function saveEntries(account: Account, entries: readonly LeaveEntry[]): A
     ...account,
     entries: sortByStart([...otherEntries, ...recountEntries(account.profile, entries)]),
   };
-}
-
-/** For an `entry` that is already counted in `usedBefore`: avoids charging it twice. */
-export function deductFromUndatedDays(account: Account, entry: LeaveEntry): Account {
-  return countChargedDaysByYear(createWorkCalendar(account.profile), [entry]).reduce(
-    (result, { year, days }) => {
-      const usedBefore = Math.max(0, getLeaveYear(result.years, year).usedBefore - days);
-      return updateLeaveYear(result, year, { usedBefore });
-    },
-    account,
-  );
 }

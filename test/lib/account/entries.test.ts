@@ -1,7 +1,8 @@
-import { deductFromUndatedDays, saveEntries } from '@/lib/account/account';
+import { saveEntries } from '@/lib/account/account';
 import { findBookingProblem, findEntryProblem } from '@/lib/account/entryProblem';
-import { calculateLedger } from '@/lib/account/ledger';
+import { calculateLedger, getLedgerYear } from '@/lib/account/ledger';
 import { listNewOverdrafts } from '@/lib/account/ledgerComparison';
+import { deductFromUndatedDays } from '@/lib/account/undatedDays';
 import { buildAccount, buildCalendar, buildEntry } from '@/test/support/builders';
 
 const calendar = buildCalendar();
@@ -45,6 +46,22 @@ test('saving the same entry twice makes one record', () => {
 test('dating undated leave reduces the undated days', () => {
   const account = buildAccount({ years: [{ year: 2027, usedBefore: 17 }] });
   expect(deductFromUndatedDays(account, week).years[0].usedBefore).toBe(12);
+});
+
+test.each([
+  ['before', '2027-06-07', '2027-06-11'],
+  ['across', '2027-06-28', '2027-07-07'],
+  ['after', '2027-08-02', '2027-08-11'],
+])('dating undated leave %s a change of the week keeps the balance', (_name, from, to) => {
+  const account = buildAccount({
+    profile: {
+      changes: [{ from: '2027-07-01', state: 'DE-NW', workdays: [1, 2, 3], contractDays: 18 }],
+    },
+    years: [{ year: 2027, usedBefore: 26, usedAfterChange: 6 }],
+  });
+  const entry = buildEntry({ from, to });
+  const dated = saveEntries(deductFromUndatedDays(account, entry), [entry]);
+  expect(getLedgerYear(calculateLedger(dated, '2027-09-15'), 2027).remaining).toBe(0);
 });
 
 test('the overdraft counts carried days that will have lapsed', () => {
