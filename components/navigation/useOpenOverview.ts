@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getYear, type IsoDate } from '@/lib/calendar/dates';
+import { getNearestSupportedYear } from '@/lib/calendar/supportedYears';
 import { useToday } from '@/providers/TodayProvider';
 
-/** Returns to the overview, showing the year of `date`. */
-export function useOpenOverview(): (date: IsoDate) => void {
+/** Shows `year` on the overview. */
+export function useOpenOverview(): (year: number) => void {
   const navigation = useNavigation();
-  const currentYear = getYear(useToday());
-  return (date) => {
-    const year = getYear(date) === currentYear ? undefined : getYear(date);
-    navigation.navigate('Tabs', { screen: 'Overview', params: { year } }, { pop: true });
+  const currentYear = getNearestSupportedYear(useToday());
+  return (year) => {
+    // Without a parameter the screen follows the current year, also across New Year's midnight.
+    const params = { year: year === currentYear ? undefined : year };
+    navigation.navigate('Tabs', { screen: 'Overview', params }, { pop: true });
   };
 }

@@ -20,7 +20,7 @@ export type CarryStatus = 'lapsed' | 'expiring' | 'valid';
 export const EMPTY_YEAR_END_BALANCE: YearEndBalance = { ownDays: 0, olderCredits: [] };
 
 /** Certified illness on 31 March extends that deadline once, to 15 months (BAG 9 AZR 353/10). */
-export function getCarryDeadline(
+function getCarryDeadline(
   { year, carryExpiry }: LeaveYear,
   entries: readonly LeaveSpan[],
 ): IsoDate {

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { YearCost } from './entryCost';
 import type { Ledger } from './ledger';
 
@@ -30,8 +32,7 @@ export function listYearChanges(before: Ledger, after: Ledger, openingYear: numb
     if (terms.length === 0 || (year < openingYear && charges.length === 0)) return;
 
     const previous = changes.at(-1);
-    if (previous?.lastYear === year - 1 && JSON.stringify(previous.terms) === JSON.stringify(terms))
-      previous.lastYear = year;
+    if (previous?.lastYear === year - 1 && isEqual(previous.terms, terms)) previous.lastYear = year;
     else changes.push({ firstYear: year, lastYear: year, terms });
   });
   return changes;

@@ -2,6 +2,7 @@ import type { Account } from './account';
 import { calculateLedger, getLedgerYear } from './ledger';
 import { getLaterDate, type IsoDate } from '../calendar/dates';
 import { getNearestSupportedYear } from '../calendar/supportedYears';
+import type { WorkCalendar } from '../calendar/workCalendar';
 import { sumDays } from '../law/rounding';
 
 export interface PayoutDays {
@@ -12,9 +13,13 @@ export interface PayoutDays {
 }
 
 /** The balance as it will stand on the last day of the employment, or today if none is set. */
-export function getPayoutDays(account: Account, today: IsoDate): PayoutDays {
+export function getPayoutDays(
+  account: Account,
+  today: IsoDate,
+  calendar?: WorkCalendar,
+): PayoutDays {
   const lastDate = account.profile.endDate ?? today;
-  const ledger = calculateLedger(account, getLaterDate(lastDate, today));
+  const ledger = calculateLedger(account, getLaterDate(lastDate, today), calendar);
   const { remaining, planned } = getLedgerYear(ledger, getNearestSupportedYear(lastDate));
   return {
     date: lastDate,

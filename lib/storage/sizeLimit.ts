@@ -1,7 +1,7 @@
 import type { RawValues } from './keyValueStorage';
 
 /** Android reads at most about 2 MB per key, and the journal can hold every record in one key. */
-export const MAX_STORED_BYTES = 1_800_000;
+const MAX_STORED_BYTES = 1_800_000;
 
 export class StorageFullError extends Error {
   constructor(byteCount: number) {

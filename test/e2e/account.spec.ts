@@ -18,6 +18,18 @@ test('in Munich with half eves, 23 December to 5 January costs 5 and 2', async (
   await expect(app.figure).toHaveText('28');
 });
 
+test('the year switcher goes forward and back', async ({ app }) => {
+  await app.launch({ sample: 'shopWorker' });
+  for (const [button, year] of [
+    ['Next year', 2028],
+    ['Previous year', 2027],
+    ['Previous year', 2026],
+  ]) {
+    await app.pressButton(button);
+    await expect(app.hero).toContainText(`Leave account ${year}`);
+  }
+});
+
 test('installed in September with 17 used leaves 13', async ({ app }) => {
   await startWithThirtyDays(app, '2027-09-15', { usedBefore: 17 });
   await expect(app.figure).toHaveText('13');

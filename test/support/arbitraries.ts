@@ -8,7 +8,7 @@ import { buildAccount } from './builders';
 export const dateArbitrary = fc
   .integer({ min: 0, max: 1825 })
   .map((offset) => addDays('2026-01-01', offset));
-export const workdaysArbitrary = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
+const workdaysArbitrary = fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 });
 export const dayCostArbitrary = fc.constantFrom(1, 0.5, 0);
 export const dayCountArbitrary = fc
   .integer({ min: 0, max: 4000 })

@@ -10,7 +10,7 @@ import { EMPTY_DATA } from '@/lib/storage/appData';
 export const CREATED_AT = '2027-01-08T10:00:00.000Z';
 
 /** North Rhine-Westphalia, Monday to Friday, 30 days, opened in 2027. */
-export function buildProfile(fields = {}) {
+function buildProfile(fields = {}) {
   return createProfile({
     id: 'profile',
     state: 'DE-NW',

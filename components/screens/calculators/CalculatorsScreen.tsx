@@ -42,7 +42,7 @@ function CalculatorRow({ kind, figure }: { kind: CalculationKind; figure: string
 export function CalculatorsScreen(): ReactNode {
   const { t, formatNumber, formatMoney } = useLocale();
   const navigation = useNavigation();
-  const { account, profile, terms, today } = useAccount();
+  const { account, calendar, profile, terms, today } = useAccount();
   const results = useRecord('results');
   const entitlement = calculateEntitlement(getEntitlementDefaults(profile, today));
   const week = t('calculators.week', { daysPerWeek: terms.workdays.length });
@@ -56,7 +56,7 @@ export function CalculatorsScreen(): ReactNode {
     parttime: t('calculators.perWeek', { daysPerWeek: terms.workdays.length }),
     pay: lastPay ? formatMoney(lastPay.output) : '',
     payout: t('common.days', {
-      count: getPayoutDays(account, today).remainingDays,
+      count: getPayoutDays(account, today, calendar).remainingDays,
     }),
   };
 

@@ -1,8 +1,9 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useEntryCommands } from '@/components/account/useEntryCommands';
 import type { ScreenProps } from '@/components/navigation/routes';
+import { useOpenOverview } from '@/components/navigation/useOpenOverview';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Heading } from '@/components/ui/Heading';
@@ -23,6 +24,7 @@ import { NextBreakCard } from './NextBreakCard';
 export function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const openOverview = useOpenOverview();
   const { account, ledger, today } = useAccount();
   const deleteEntry = useAction(useEntryCommands().deleteEntry);
   const currentYear = getNearestSupportedYear(today);
@@ -39,13 +41,6 @@ export function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactNode {
       onPress={() => navigation.navigate('LeaveEntry', { year })}
     />
   );
-
-  function selectYear(selected: number): void {
-    // Without a parameter the screen follows the current year, also across New Year's midnight.
-    navigation.dispatch(
-      CommonActions.setParams({ year: selected === currentYear ? undefined : selected }),
-    );
-  }
 
   return (
     <ListScreen
@@ -73,7 +68,7 @@ export function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactNode {
       initialItemCount={4}
       footer={hasFooter && addButton}
     >
-      <AccountCard ledgerYear={ledgerYear} onChangeYear={selectYear} />
+      <AccountCard ledgerYear={ledgerYear} onChangeYear={openOverview} />
       {alerts.map((alert, index) => (
         <AlertBanner key={`${alert.kind}-${index}`} alert={alert} year={year} />
       ))}

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Row } from '@/components/ui/Row';
 import { Segmented } from '@/components/ui/Segmented';
-import type { IsoDate } from '@/lib/calendar/dates';
+import { getYear, type IsoDate } from '@/lib/calendar/dates';
 import { sumBreaks, type Break } from '@/lib/planner/breaks';
 import { getAvailableBudget } from '@/lib/planner/planBudget';
 import { useAccount } from '@/providers/AccountProvider';
@@ -49,7 +49,7 @@ export function YearPlanner({ form }: { form: PlannerForm }): ReactNode {
   const bookPlan = useAction(async () => {
     if (!hasBreaks) return;
     await bookBreaks(breaks);
-    openOverview(breaks[0].leaveDates[0]);
+    openOverview(getYear(breaks[0].leaveDates[0]));
   });
 
   function renderItem(item: Break | IsoDate): ReactElement {

@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { containsRange } from '@/lib/calendar/dateRange';
+import { getYear } from '@/lib/calendar/dates';
 import { getBreakKey, sumBreaks } from '@/lib/planner/breaks';
 import { copyScenarioEntries, type Scenario } from '@/lib/planner/scenario';
 import { useAccount } from '@/providers/AccountProvider';
@@ -43,7 +44,7 @@ export function ScenarioScreen({ route }: ScreenProps<'Scenario'>): ReactNode {
   });
   const bookScenario = useAction(async (item: Scenario) => {
     await bookEntries(copyScenarioEntries(item, createId));
-    openOverview(item.entries[0].from);
+    openOverview(getYear(item.entries[0].from));
   });
   if (!scenario) return null;
 
