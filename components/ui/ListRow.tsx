@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SPACE } from '@/lib/theme/tokens';
 
+import { Hint } from './Hint';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,7 +18,6 @@ interface Props extends AccessibilityProps {
   onPress?: () => void;
   /** Replaces the chevron of a pressable row; null hides it. */
   actionIcon?: IconName | null;
-  isDestructive?: boolean;
 }
 
 export function ListRow({
@@ -28,22 +28,15 @@ export function ListRow({
   trailing,
   onPress,
   actionIcon = 'chevron-right',
-  isDestructive,
   ...accessibilityProps
 }: Props): ReactNode {
   const content = (
     <>
-      {icon ? <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} /> : leading}
+      {icon ? <Icon name={icon} color="primary" /> : leading}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="small" color="textMuted">
-              {subtitle}
-            </Text>
-          ) : null}
+          <Text variant="bodyStrong">{title}</Text>
+          {subtitle ? <Hint>{subtitle}</Hint> : null}
         </View>
         {trailing}
       </View>

@@ -7,7 +7,7 @@ import { GAP_STYLES } from './Column';
 
 interface Props extends ViewProps {
   gap?: SpaceName | 'none';
-  align?: 'center' | 'top' | 'baseline' | 'stretch';
+  align?: 'center' | 'top' | 'stretch';
   wraps?: boolean;
 }
 
@@ -25,6 +25,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   center: { alignItems: 'center' },
   top: { alignItems: 'flex-start' },
-  baseline: { alignItems: 'baseline' },
   stretch: { alignItems: 'stretch' },
 });

@@ -1,5 +1,6 @@
 import { createStep, type LeaveClaim, type Step } from './derivation';
 import { explainRounding, roundTwelfths } from './rounding';
+import { calculateTwelfths } from './twelfths';
 
 function addExtraDays<Claim extends LeaveClaim>(claim: Claim, extra: number, steps: Step[]): Claim {
   const result = claim.value + extra;
@@ -28,7 +29,7 @@ export function addPartYearDisabilityLeave<Claim extends LeaveClaim>(
   months = 0,
 ): Claim {
   if (months === 0 || months === 12) return claim;
-  const result = (daysPerWeek * months) / 12;
+  const result = calculateTwelfths(daysPerWeek, months);
   return addExtraDays(claim, roundTwelfths(result), [
     createStep('disabilityTwelfths', 'sgb9_208', { days: daysPerWeek, months, result }),
     ...explainRounding(result, 'sgb9_208'),

@@ -6,7 +6,7 @@ import type { DateRange } from '../calendar/dateRange';
 type Reduction = Pick<LeaveClaim, 'value' | 'statutory' | 'steps'>;
 
 /** Multiplies before dividing, so that 30 × 5 ÷ 12 is exactly 12.5. */
-const calculateTwelfths = (days: number, months: number): number => (days * months) / 12;
+export const calculateTwelfths = (days: number, months: number): number => (days * months) / 12;
 
 /**
  * § 5(1) and (2) BUrlG: a twelfth per full month of `span`. If `span` began in the previous

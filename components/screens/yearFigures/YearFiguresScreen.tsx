@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 
 import { AccountFormScreen } from '@/components/account/AccountFormScreen';
 import {
@@ -30,8 +30,13 @@ export function YearFiguresScreen({ route }: ScreenProps<'YearFigures'>): ReactN
   const deadline = useDeadlineFields(stored);
   const adjustment = useAdjustmentFields(stored);
 
-  const withoutOverrides = updateLeaveYear(account, year, { entitlement: null, carriedOver: null });
-  const computed = getLedgerYear(calculateLedger(withoutOverrides, today, calendar), year);
+  const computed = useMemo(() => {
+    const withoutOverrides = updateLeaveYear(account, year, {
+      entitlement: null,
+      carriedOver: null,
+    });
+    return getLedgerYear(calculateLedger(withoutOverrides, today, calendar), year);
+  }, [account, calendar, today, year]);
   const needsSplit = computed.derivation.periods.length > 1 && usedAfterChange.usedBefore > 0;
   const fields = [
     entitlement,
